@@ -1,0 +1,2 @@
+import { problem } from './problem';
+export const en = { problem, common: { problemAt: '{{at}}: {{problem}}' } } as const;

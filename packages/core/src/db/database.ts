@@ -1,0 +1,43 @@
+import type { Sql } from 'sql-template-tag';
+
+export type SqlValue = string | number | null;
+
+/** All that the core needs of a SQLite binding. */
+export interface SqlDriver {
+  /** Runs one or more statements that take no values. */
+  exec(script: string): Promise<void>;
+  all(statement: string, values: SqlValue[]): Promise<unknown[]>;
+}
+
+export class Database {
+  constructor(private readonly driver: SqlDriver) {}
+
+  exec(script: string): Promise<void> {
+    return this.driver.exec(script);
+  }
+
+  all<Row>(query: Sql): Promise<Row[]> {
+    return this.driver.all(query.sql, query.values as SqlValue[]) as Promise<Row[]>;
+  }
+
+  /** The first column of a query that always gives one row. */
+  async value<Value>(query: Sql): Promise<Value> {
+    const [row] = await this.all<Record<string, Value>>(query);
+    return Object.values(row ?? {})[0] as Value;
+  }
+
+  /** All of `work` is stored, or none of it. */
+  async atomically<Result>(work: () => Promise<Result>, { foreignKeys = true } = {}): Promise<Result> {
+    try {
+      // SQLite ignores this pragma inside a transaction.
+      await this.exec(`PRAGMA foreign_keys = ${foreignKeys}; BEGIN IMMEDIATE`);
+      const result = await work();
+      await this.exec('COMMIT');
+      return result;
+    } catch (error) {
+      // After a full disk SQLite has rolled back by itself, and this one fails. The first error is the one to tell.
+      await this.exec('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+  }
+}

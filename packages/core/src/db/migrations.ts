@@ -1,0 +1,22 @@
+import sql from 'sql-template-tag';
+import { Refusal } from '../refusal';
+import type { Database } from './database';
+import { INITIAL_SCHEMA } from './schema-1';
+
+/** Migration n takes a database from version n − 1 to n. A released one never changes. */
+const MIGRATIONS: readonly string[] = [INITIAL_SCHEMA];
+
+export async function applyMigrations(db: Database, fromVersion: number): Promise<void> {
+  for (const script of MIGRATIONS.slice(fromVersion)) await db.exec(script);
+  await db.exec(`PRAGMA user_version = ${MIGRATIONS.length}`);
+}
+
+export async function prepareDatabase(db: Database): Promise<void> {
+  const version = await db.value<number>(sql`PRAGMA user_version`);
+  if (version > MIGRATIONS.length) throw new Refusal('newerDatabase');
+  // secure_delete zeroes freed pages, so that a replaced or erased plan can't be read from the file.
+  await db.exec(
+    'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY',
+  );
+  if (version < MIGRATIONS.length) await db.atomically(() => applyMigrations(db, version));
+}

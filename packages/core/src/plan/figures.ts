@@ -1,0 +1,151 @@
+import { groupedBy, sumOf } from '../collections';
+import { plusDays, type Day } from '../dates/day';
+import type { Scope } from '../db/scope';
+import { scaled, type Minor } from '../money/minor';
+import type { Id } from '../records/fields';
+import { PARTNERS, type CategoryRecord, type Partner, type PayCycleRecord } from '../records/schemas';
+import { isSpending, openOccurrences, type Occurrence } from '../recurring/occurrences';
+import { allCategories, UNCATEGORIZED } from './categories';
+import { cycleAfter, cycleBefore, cycleOn, positionIn, type Cycle, type CyclePosition } from './cycles';
+import { currentPayCycle } from './pay-cycle';
+import { leftOver, plannedIn, spendingIn, type SpendingSum } from './sums';
+
+const FIGURE_NAMES = ['planned', 'spent', 'refunded', 'carried', 'remaining', 'billsDue', 'afterBills'] as const;
+export type PlanFigures = Record<(typeof FIGURE_NAMES)[number], Minor>;
+
+/** `unplanned` is spending with nothing set aside for it. */
+export type Standing = 'within' | 'near' | 'over' | 'unplanned';
+
+export interface Gauged extends PlanFigures {
+  standing: Standing;
+  /** Planned plus carried. */
+  available: Minor;
+  /** For drawing a bar: the parts of what is available that are used, and that bills will use. Together at most 1. */
+  usedShare: number;
+  billsShare: number;
+}
+
+export interface CategoryLine extends Gauged {
+  /** The category's id, or `UNCATEGORIZED`. */
+  id: Id;
+  category: CategoryRecord | null;
+  byPartner: PartnerSpending[];
+}
+
+export interface PartnerSpending {
+  partner: Partner;
+  spent: Minor;
+}
+
+export interface CycleFigures extends CyclePosition {
+  cycle: Cycle;
+  previous: Cycle;
+  next: Cycle;
+  totals: Gauged;
+  /** Remaining over the days left, rounded down. Null once the cycle is over. */
+  perDay: Minor | null;
+  /** Every category with a figure, so the lines add up to the totals. */
+  lines: CategoryLine[];
+  byPartner: PartnerSpending[];
+  /** Open occurrences of every kind that are due in the cycle. */
+  open: Occurrence[];
+}
+
+const NEAR_PERCENT = 85;
+
+function standingOf(available: Minor, used: Minor, planned: Minor): Standing {
+  if (used > available) return available === 0 && planned === 0 ? 'unplanned' : 'over';
+  return available > 0 && used >= scaled(available, NEAR_PERCENT, 100, 'up') ? 'near' : 'within';
+}
+
+function gauged(figures: PlanFigures): Gauged {
+  const available = figures.planned + figures.carried;
+  const used = figures.spent - figures.refunded;
+  const shareOf = (amount: Minor): number =>
+    available > 0 ? Math.min(1, Math.max(0, amount / available)) : Number(amount > available);
+  const usedShare = shareOf(used);
+  return {
+    ...figures,
+    available,
+    standing: standingOf(available, used, figures.planned),
+    usedShare,
+    billsShare: shareOf(used + figures.billsDue) - usedShare,
+  };
+}
+
+function byPartner(sums: readonly SpendingSum[]): PartnerSpending[] {
+  return PARTNERS.map((partner) => ({
+    partner,
+    spent: sumOf(sums, (sum) => (sum.partner === partner ? sum.spent : 0)),
+  })).filter(({ spent }) => spent > 0);
+}
+
+function carriedInto(
+  scope: Scope,
+  payCycle: PayCycleRecord,
+  cycle: Cycle,
+  categories: CategoryRecord[],
+): Promise<Map<Id, Minor>> {
+  const spans = categories.flatMap(({ id, kind, carryFrom }) => {
+    if (!carryFrom || kind !== 'expense') return [];
+    const first = cycleAfter(payCycle, cycleOn(payCycle, plusDays(carryFrom, -1)));
+    return [{ categoryId: id, start: first.start, end: plusDays(cycle.start, -1) }];
+  });
+  return leftOver(scope, spans);
+}
+
+/** The figures of the cycle that holds `day`. */
+export async function cycleFigures(scope: Scope, day: Day = scope.today): Promise<CycleFigures> {
+  const payCycle = await currentPayCycle(scope);
+  const cycle = cycleOn(payCycle, day);
+  const categories = await allCategories(scope);
+  const plannedBy = await plannedIn(scope, cycle);
+  const carriedBy = await carriedInto(scope, payCycle, cycle, categories);
+  const spending = await spendingIn(scope, cycle);
+  const open = await openOccurrences(scope, cycle);
+  const spendingBy = groupedBy(spending, (sum) => sum.categoryId ?? UNCATEGORIZED);
+  const billsBy = groupedBy(open.filter(isSpending), ({ item }) => item.categoryId ?? UNCATEGORIZED);
+
+  const lines = [...categories, null]
+    .map((category): CategoryLine => {
+      const id = category?.id ?? UNCATEGORIZED;
+      const sums = spendingBy.get(id) ?? [];
+      const [planned, carried] = [plannedBy.get(id) ?? 0, carriedBy.get(id) ?? 0];
+      const [spent, refunded] = [sumOf(sums, (sum) => sum.spent), sumOf(sums, (sum) => sum.refunded)];
+      const remaining = planned + carried - spent + refunded;
+      const billsDue = sumOf(billsBy.get(id) ?? [], (bill) => bill.amount);
+      const figures = { planned, spent, refunded, carried, remaining, billsDue, afterBills: remaining - billsDue };
+      return { id, category, byPartner: byPartner(sums), ...gauged(figures) };
+    })
+    .filter((line) => FIGURE_NAMES.some((name) => line[name] !== 0));
+
+  const totals = Object.fromEntries(
+    FIGURE_NAMES.map((name) => [name, sumOf(lines, (line) => line[name])]),
+  ) as PlanFigures;
+  const position = positionIn(cycle, scope.today);
+  return {
+    ...position,
+    cycle,
+    previous: cycleBefore(payCycle, cycle),
+    next: cycleAfter(payCycle, cycle),
+    totals: gauged(totals),
+    perDay: position.daysLeft ? scaled(Math.max(0, totals.remaining), 1, position.daysLeft, 'down') : null,
+    lines,
+    byPartner: byPartner(spending),
+    open,
+  };
+}
+
+export function emptyLine(category: CategoryRecord | null): CategoryLine {
+  const zeros = Object.fromEntries(FIGURE_NAMES.map((name) => [name, 0])) as PlanFigures;
+  return { id: category?.id ?? UNCATEGORIZED, category, byPartner: [], ...gauged(zeros) };
+}
+
+/** Planned categories, those with the least of their amount left first. */
+export function closestToLimit(lines: readonly CategoryLine[], count: number): CategoryLine[] {
+  const shareLeft = (line: CategoryLine): number => line.remaining / Math.max(line.available, 1);
+  return lines
+    .filter((line) => line.planned > 0 || line.carried !== 0)
+    .sort((a, b) => shareLeft(a) - shareLeft(b))
+    .slice(0, count);
+}

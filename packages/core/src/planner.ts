@@ -1,0 +1,70 @@
+import { replacePlan } from './backup/restore';
+import type { PlanFile, Progress } from './backup/format';
+import { localDay } from './dates/day';
+import { Database, type SqlDriver } from './db/database';
+import { applyMigrations, prepareDatabase } from './db/migrations';
+import { serialQueue } from './db/queue';
+import type { Scope } from './db/scope';
+import { currentUsage, exceededLimit, limitsFor } from './limits/limits';
+import type { Id } from './records/fields';
+import { TABLES } from './records/schemas';
+import { Refusal } from './refusal';
+
+export interface PlannerSetup {
+  driver: SqlDriver;
+  clock(): Date;
+  newId(): Id;
+  hasLifetime(): boolean;
+}
+
+export type Job<Result> = (scope: Scope) => Promise<Result>;
+
+/** The only way to the database. Jobs run one at a time, so none sees another's half-made change. */
+export interface Planner {
+  read<Result>(query: Job<Result>): Promise<Result>;
+  /** One transaction, refused when the plan is read-only or would pass a limit. */
+  write<Result>(change: Job<Result>): Promise<Result>;
+  /** One transaction for the device's own state, which a read-only plan still allows. */
+  housekeep<Result>(change: Job<Result>): Promise<Result>;
+  restore(file: PlanFile, onProgress?: Progress): Promise<void>;
+  erase(): Promise<void>;
+}
+
+export async function openPlanner({ driver, clock, newId, hasLifetime }: PlannerSetup): Promise<Planner> {
+  const db = new Database(driver);
+  await prepareDatabase(db);
+  const enqueue = serialQueue();
+
+  const read: Planner['read'] = (query) =>
+    enqueue(() => {
+      const instant = clock();
+      return query({ db, today: localDay(instant), now: instant.toISOString(), newId });
+    });
+  const housekeep: Planner['housekeep'] = (change) => read((scope) => db.atomically(() => change(scope)));
+  // Whole tables go at once here. A file's references were checked when it was read.
+  const wholesale = (change: Job<void>): Promise<void> =>
+    read((scope) => db.atomically(() => change(scope), { foreignKeys: false }));
+
+  return {
+    read,
+    housekeep,
+    write: (change) =>
+      housekeep(async (scope) => {
+        const limits = limitsFor(hasLifetime());
+        if (exceededLimit(await currentUsage(scope), limits)) throw new Refusal('readOnly');
+        const result = await change(scope);
+        const passed = exceededLimit(await currentUsage(scope), limits);
+        if (passed) throw new Refusal('limitReached', { value: passed });
+        return result;
+      }),
+    restore: (file, onProgress) => wholesale((scope) => replacePlan(scope, file, onProgress)),
+    async erase() {
+      await wholesale(async () => {
+        await db.exec(TABLES.map((table) => `DROP TABLE ${table}`).join('; '));
+        await applyMigrations(db, 0);
+      });
+      // The freed pages are zeroed already. This only gives the space back, so the erase stands if it fails.
+      await read(() => db.exec('VACUUM')).catch(() => undefined);
+    },
+  };
+}

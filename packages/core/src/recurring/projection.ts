@@ -1,0 +1,86 @@
+import sql from 'sql-template-tag';
+import { balancedAccounts, countsInBalance, signedEffect, type Movement } from '../accounts/balances';
+import { daysFrom, daysOf, plusDays, type Day } from '../dates/day';
+import type { Scope } from '../db/scope';
+import type { Minor } from '../money/minor';
+import { cycleOn } from '../plan/cycles';
+import { currentPayCycle } from '../plan/pay-cycle';
+import type { AccountRecord } from '../records/schemas';
+import { movementOf, openOccurrences, type Occurrence } from './occurrences';
+
+export type ProjectionReach = 'cycle' | 30 | 90;
+
+export interface BalancePoint {
+  date: Day;
+  balance: Minor;
+}
+
+export interface AccountProjection {
+  account: AccountRecord;
+  /** The end-of-day balance for each day from today. */
+  points: BalancePoint[];
+  /** The earliest on a tie. */
+  lowest: BalancePoint;
+}
+
+async function project(scope: Scope, end: Day, open: readonly Occurrence[]): Promise<AccountProjection[]> {
+  const { db, today } = scope;
+  const days = daysOf({ start: today, end });
+  const accounts = await balancedAccounts(scope, sql`AND kind IN ('checking', 'savings')`, today);
+  const ledgers = new Map(accounts.map((account) => [account.id, { account, changes: days.map(() => 0) }]));
+  const post = (movement: Movement, date: Day, isEntry: boolean): void => {
+    for (const id of new Set([movement.accountId, movement.toAccountId ?? movement.accountId])) {
+      const ledger = ledgers.get(id);
+      if (!ledger || (isEntry && !countsInBalance(ledger.account, date))) continue;
+      const offset = Math.max(0, daysFrom(today, date));
+      ledger.changes[offset] = (ledger.changes[offset] ?? 0) + signedEffect(movement, id);
+    }
+  };
+
+  const later = await db.all<Movement & { date: Day }>(sql`
+    SELECT type, amount, accountId, toAccountId, date FROM transactions
+    WHERE status = 'active' AND date > ${today} AND date <= ${end}`);
+  for (const entry of later) post(entry, entry.date, true);
+  for (const occurrence of open) if (occurrence.due <= end) post(movementOf(occurrence), occurrence.due, false);
+
+  return [...ledgers.values()].map(({ account: { balance: opening, ...account }, changes }) => {
+    let balance = opening;
+    const points = days.map((date, offset) => ({ date, balance: (balance += changes[offset] ?? 0) }));
+    return { account, points, lowest: points.reduce((low, point) => (point.balance < low.balance ? point : low)) };
+  });
+}
+
+/** Each checking and savings account's balance, counting only entries and listed items. Overdue items count today. */
+export async function projectBalances(scope: Scope, reach: ProjectionReach): Promise<AccountProjection[]> {
+  const end = reach === 'cycle' ? cycleOn(await currentPayCycle(scope), scope.today).end : plusDays(scope.today, reach);
+  return project(scope, end, await openOccurrences(scope, { end }));
+}
+
+export interface UpcomingGlance {
+  /** Overdue first. */
+  next: Occurrence[];
+  overdueCount: number;
+  /** Open within `GLANCE_DAYS`, overdue ones included. */
+  soon: Occurrence[];
+  /** Accounts that go below zero within `GLANCE_DAYS`, the deepest first. */
+  belowZero: Omit<AccountProjection, 'points'>[];
+}
+
+export const GLANCE_DAYS = 30;
+const GLANCE_ROWS = 5;
+
+/** What Home shows of the review. */
+export async function upcomingGlance(scope: Scope): Promise<UpcomingGlance> {
+  const end = plusDays(scope.today, GLANCE_DAYS);
+  const soon = await openOccurrences(scope, { end });
+  const beyond = soon.length < GLANCE_ROWS ? await openOccurrences(scope, { start: plusDays(end, 1) }) : [];
+  return {
+    next: [...soon, ...beyond].slice(0, GLANCE_ROWS),
+    overdueCount: soon.filter(({ state }) => state === 'overdue').length,
+    soon,
+    belowZero: (await project(scope, end, soon))
+      .filter(({ lowest }) => lowest.balance < 0)
+      .map(({ account, lowest }) => ({ account, lowest }))
+      .sort((a, b) => a.lowest.balance - b.lowest.balance),
+  };
+}
