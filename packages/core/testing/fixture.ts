@@ -1,0 +1,164 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import * as core from '../src';
+import { memoryDriver, type MemoryDriver } from './memory-driver';
+
+export function day(text: string): core.Day {
+  if (!core.isDay(text)) throw new Error(`Not a day: ${text}`);
+  return text;
+}
+
+export const SAMPLES = ['starter', 'six-months'] as const;
+export type Sample = (typeof SAMPLES)[number];
+
+export function samplePath(name: Sample | `${Sample}.expected`): string {
+  return fileURLToPath(new URL(`./households/${name}.json`, import.meta.url));
+}
+
+export function sampleText(name: Sample | `${Sample}.expected`): string {
+  return readFileSync(samplePath(name), 'utf8');
+}
+
+export class DiskFailure extends Error {}
+
+export interface FailingDriver extends core.SqlDriver {
+  /** The nth statement from now throws a `DiskFailure` and does not run. Null calls that off. */
+  failAt(nth: number | null): void;
+  /** How many statements it has been handed. */
+  readonly statements: number;
+}
+
+export function failingDriver(inner: core.SqlDriver): FailingDriver {
+  let statements = 0;
+  let doomed: number | null = null;
+  const pass = (text: string): void => {
+    // A rollback is the answer to a failure, so it is never made to fail itself.
+    if (text !== 'ROLLBACK' && ++statements === doomed) throw new DiskFailure('disk I/O error');
+  };
+  return {
+    get statements() {
+      return statements;
+    },
+    failAt: (nth) => void (doomed = nth === null ? null : statements + nth),
+    async exec(script) {
+      pass(script);
+      return inner.exec(script);
+    },
+    async all(text, values) {
+      pass(text);
+      return inner.all(text, values);
+    },
+  };
+}
+
+export interface FixtureOptions {
+  /** The clock starts at local noon on this day. */
+  today?: string;
+  lifetime?: boolean;
+  /** Changes to the household that is set up. Null leaves a fresh install. */
+  household?: Partial<Record<keyof core.SetupDraft, string | null>> | null;
+}
+
+type Operation<Args extends unknown[], Result> = (scope: core.Scope, ...args: Args) => Promise<Result>;
+
+const HOUSEHOLD = {
+  name: 'Home',
+  partnerAName: 'Ana',
+  partnerBName: 'Ben',
+  currency: 'USD',
+  cycleType: 'monthly',
+  anchorDate: '2026-01-01',
+};
+
+/** A planner on SQLite in memory, with a clock, a purchase and a disk that a test controls. */
+export class Fixture {
+  planner!: core.Planner;
+  memory!: MemoryDriver;
+  driver!: FailingDriver;
+  now = new Date(0);
+  lifetime = true;
+  private lastId = 0;
+
+  get today(): core.Day {
+    return core.localDay(this.now);
+  }
+
+  setToday(text: string, hour = 12): void {
+    this.now = core.localInstant(day(text), hour);
+  }
+
+  read<Args extends unknown[], Result>(query: Operation<Args, Result>, ...args: Args): Promise<Result> {
+    return this.planner.read((scope) => query(scope, ...args));
+  }
+
+  write<Args extends unknown[], Result>(change: Operation<Args, Result>, ...args: Args): Promise<Result> {
+    return this.planner.write((scope) => change(scope, ...args));
+  }
+
+  /** Opens the bytes of a database file, or with none an empty database. */
+  async open(bytes?: Uint8Array): Promise<void> {
+    this.memory = await memoryDriver(bytes);
+    this.driver = failingDriver(this.memory);
+    this.planner = await core.openPlanner({
+      driver: this.driver,
+      clock: () => this.now,
+      newId: () => `id-${++this.lastId}`,
+      hasLifetime: () => this.lifetime,
+    });
+  }
+
+  /** A restart of the app: only what is in the database file survives. */
+  async reopen(): Promise<void> {
+    const bytes = this.memory.sqlite.export();
+    this.close();
+    await this.open(bytes);
+  }
+
+  /** Frees the database, which a test that opens hundreds must do. */
+  close(): void {
+    this.memory.sqlite.close();
+  }
+
+  async exportText(): Promise<string> {
+    return (await this.read(core.exportParts)).join('');
+  }
+
+  async importText(text: string): Promise<void> {
+    await this.planner.restore(await core.readPlanFile(text, this.today));
+  }
+
+  loadSample(name: Sample): Promise<void> {
+    return this.importText(sampleText(name));
+  }
+
+  /** Every row of every table, to compare before and after. */
+  dump(): Record<core.Table, unknown[][]> {
+    const rows = core.TABLES.map((table) => [
+      table,
+      this.memory.sqlite.exec(`SELECT * FROM ${table} ORDER BY seq`)[0]?.values ?? [],
+    ]);
+    return Object.fromEntries(rows);
+  }
+}
+
+/** By default: Ana and Ben, dollars, cycles from the 1st of each month, no categories, lifetime, 2026-03-10. */
+export async function openFixture(options: FixtureOptions = {}): Promise<Fixture> {
+  const { today = '2026-03-10', lifetime = true, household = {} } = options;
+  const fixture = new Fixture();
+  fixture.setToday(today);
+  fixture.lifetime = lifetime;
+  await fixture.open();
+  if (household) await fixture.write(core.setUpHousehold, { ...HOUSEHOLD, ...household } as core.SetupDraft, []);
+  return fixture;
+}
+
+/** The problem and detail that `work` is refused with. Anything else it does fails the test. */
+export async function refusalOf(work: Promise<unknown>): Promise<{ problem: core.Problem } & core.RefusalDetail> {
+  try {
+    await work;
+  } catch (error) {
+    if (error instanceof core.Refusal) return { problem: error.problem, ...error.detail };
+    throw error;
+  }
+  throw new Error('Expected a refusal, but it was accepted');
+}
