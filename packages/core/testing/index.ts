@@ -1,1 +1,3 @@
+export * from './generator/dice';
+export * from './generator/household';
 export * from './memory-driver';
