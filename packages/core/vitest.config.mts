@@ -8,6 +8,8 @@ export default defineConfig({
   test: {
     // Setting TZ changes the zone of a process, but not that of a worker thread.
     pool: 'forks',
+    // By default a core is left idle, which on two cores doubles the time.
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 60_000,
     projects: [

@@ -1,3 +1,4 @@
+import { deepStrictEqual } from 'node:assert';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import * as core from '../src';
@@ -161,4 +162,90 @@ export async function refusalOf(work: Promise<unknown>): Promise<{ problem: core
     throw error;
   }
   throw new Error('Expected a refusal, but it was accepted');
+}
+
+/** Any of a draft's fields, with days as plain text. */
+export type Changes<Draft> = { [Key in keyof Draft]?: core.Day extends Draft[Key] ? string | null : Draft[Key] };
+
+function drafted<Draft>(usual: Changes<Draft>, changes: Changes<Draft>): Draft {
+  return { ...usual, ...changes } as Draft;
+}
+
+/** Valid drafts, so that a test states only what matters to it. */
+export const draft = {
+  account: (changes: Changes<core.AccountDraft> = {}) =>
+    drafted<core.AccountDraft>(
+      {
+        name: 'Checking',
+        kind: 'checking',
+        openingBalance: 0,
+        openingDate: '2020-01-01',
+        owner: 'joint',
+        archived: false,
+      },
+      changes,
+    ),
+  category: (name: string, kind: 'expense' | 'income' = 'expense'): core.CategoryDraft => ({
+    name,
+    kind,
+    color: '#2563EB',
+    icon: 'tag',
+  }),
+  entry: (accountId: core.Id, amount: number, changes: Changes<core.EntryDraft> = {}) =>
+    drafted<core.EntryDraft>({ accountId, amount, type: 'expense', date: '2026-03-10', partner: 'a' }, changes),
+  goal: (targetAmount: number, changes: Changes<core.GoalDraft> = {}) =>
+    drafted<core.GoalDraft>({ name: 'Trip', targetAmount }, changes),
+  /** A negative amount is a withdrawal. */
+  saving: (signed: number, changes: Changes<core.GoalEntryDraft> = {}) =>
+    drafted<core.GoalEntryDraft>(
+      { kind: signed < 0 ? 'withdrawal' : 'contribution', amount: Math.abs(signed), date: '2026-03-10', partner: 'a' },
+      changes,
+    ),
+  item: (accountId: core.Id, changes: Changes<core.RecurringDraft> = {}) =>
+    drafted<core.RecurringDraft>(
+      {
+        accountId,
+        name: 'Rent',
+        kind: 'bill',
+        amount: 1000_00,
+        frequency: 'monthly',
+        startDate: '2026-03-15',
+        partner: 'joint',
+      },
+      changes,
+    ),
+  plan: (amounts: Record<core.Id, number | null>): core.PlanDraft => ({
+    amounts: Object.entries(amounts).map(([categoryId, amount]) => ({ categoryId, amount })),
+  }),
+};
+
+export function occurrenceKey(recurringId: core.Id, nominal: string): core.OccurrenceKey {
+  return { recurringId, occurrenceDate: day(nominal) };
+}
+
+/** A household with one checking account, and short ways to fill it. */
+export async function openHome(options: FixtureOptions & { balance?: number } = {}) {
+  const app = await openFixture(options);
+  const checking = await app.write(core.saveAccount, draft.account({ openingBalance: options.balance ?? 0 }));
+  const add = {
+    account: (changes?: Changes<core.AccountDraft>) => app.write(core.saveAccount, draft.account(changes)),
+    category: (name: string, kind?: 'expense' | 'income') => app.write(core.saveCategory, draft.category(name, kind)),
+    entry: (amount: number, changes?: Changes<core.EntryDraft>, settles?: core.OccurrenceKey) =>
+      app.write(core.addEntry, draft.entry(checking, amount, changes), settles),
+    goal: (target: number, changes?: Changes<core.GoalDraft>) => app.write(core.saveGoal, draft.goal(target, changes)),
+    saving: (goalId: core.Id, signed: number, changes?: Changes<core.GoalEntryDraft>) =>
+      app.write(core.addGoalEntry, goalId, draft.saving(signed, changes)),
+    item: async (changes?: Changes<core.RecurringDraft>) =>
+      (await app.write(core.addRecurring, draft.item(checking, changes)))[0] as core.Id,
+    plan: (date: string, amounts: Record<core.Id, number | null>) =>
+      app.write(core.setPlannedAmounts, day(date), draft.plan(amounts)),
+  };
+  /** The refusal that a change meets, having checked that it stored nothing. */
+  const refused = async (change: () => Promise<unknown>) => {
+    const before = app.dump();
+    const refusal = await refusalOf(change());
+    deepStrictEqual(app.dump(), before);
+    return refusal;
+  };
+  return { app, checking, add, refused };
 }
