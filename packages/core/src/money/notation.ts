@@ -24,7 +24,9 @@ export function moneyNotation(currency: string, locale: string): MoneyNotation {
   });
   const fraction = new Intl.NumberFormat(locale, { minimumIntegerDigits: digits || 1, useGrouping: false });
   const zeros = fraction.format(0);
-  const decimalMark = new Intl.NumberFormat(locale).format(1.5).includes(',') ? ',' : '.';
+  // Some locales, such as Swiss French, mark decimals in money otherwise than in plain numbers.
+  const sample = digits ? withSymbol.format(1) : new Intl.NumberFormat(locale).format(1.5);
+  const decimalMark = /\p{Nd},\p{Nd}/u.test(sample) ? ',' : '.';
   const split = (amount: Minor): [whole: number, part: number] => {
     const size = Math.abs(amount);
     return [(size - (size % unit)) / unit, size % unit];

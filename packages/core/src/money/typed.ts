@@ -6,21 +6,29 @@ export type TypedAmount = { amount: Minor; problem?: undefined } | { amount?: un
 
 const LONGEST_TEXT = 60;
 const MALFORMED: TypedAmount = { problem: 'amountMalformed' };
-const CURRENCY_WORDS = /^([a-z]{0,3}\p{Sc}[a-z]{0,3}|kr|zł|kč|ft|lei|fr|r|rs|rp|rm|руб|円|元|원)$/u;
+const CURRENCY_WORDS = /^(kr|zł|kč|ft|lei|fr|r|rs|rp|rm|руб|円|元|원)$/u;
 /** Thousands in threes, or the Indian lakh and crore. `_` stands for the one grouping mark in use. */
 const GROUPED = /^[1-9]\d{0,2}(_\d{3})+$|^[1-9]\d?(_\d{2})+_\d{3}$/;
-/** Arabic, Persian, Devanagari, Bengali and Thai digits, and the code point of each zero. */
-const OTHER_DIGITS = /[٠-٩۰-۹०-९০-৯๐-๙]/g;
-const ZEROS = [0x0e50, 0x09e6, 0x0966, 0x06f0, 0x0660];
+/** Raised digits, fractions, cents and a second cell or line would each be read as another amount. */
+const MISLEADING = /[\p{No}¢￠\t\n\r]/u;
+/** "12k" is thousands, even where K is the currency's symbol. */
+const MAGNITUDE = /^[km](?!\p{L})/u;
+/** "Ksh.50" is fifty, and "USD.50" a half. */
+const UNCLEAR_DOT = /\p{L}\.\d/u;
+
+/** Unicode keeps each script's digits in a run from zero to nine. */
+function digitValue(digit: string): string {
+  const code = digit.codePointAt(0) ?? 0;
+  let zero = code;
+  while (/\p{Nd}/u.test(String.fromCodePoint(zero - 1))) zero -= 1;
+  return String((code - zero) % 10);
+}
 
 function plainCharacters(text: string): string {
   return text
     .normalize('NFKC')
     .replace(/\p{Cf}/gu, '')
-    .replace(OTHER_DIGITS, (digit) => {
-      const code = digit.charCodeAt(0);
-      return String(code - (ZEROS.find((zero) => zero <= code) ?? 0));
-    })
+    .replace(/(?!\d)\p{Nd}/gu, digitValue)
     .replace(/٫/g, '.')
     .replace(/[’‘`٬]/g, "'")
     .replace(/[−–—]/g, '-')
@@ -28,13 +36,23 @@ function plainCharacters(text: string): string {
     .trim();
 }
 
-/** Other letters are refused: dropping the k of "12k" would store the wrong amount. */
-function isCurrencyLabel(affix: string, notation: MoneyNotation): boolean {
-  const undotted = (text: string): string => text.toLowerCase().replace(/\./g, '');
-  const own = [notation.currency, notation.symbol].map(undotted);
-  return undotted(affix)
-    .split(/[\s()+-]+/)
-    .every((word) => word === '' || own.includes(word) || CURRENCY_WORDS.test(word));
+/** Takes out the dots that are no decimal mark: in the symbol, closing an abbreviation, and in ",-" for no cents. */
+function withoutStrayDots(text: string, symbol: string): string {
+  return (symbol.includes('.') ? text.split(symbol).join('¤') : text)
+    .replace(/\b(rs|rp|kr|fr)\./g, '$1 ')
+    .replace(/(\p{L})\.(?!\d)/gu, '$1 ')
+    .replace(/(\d)[.,]-+(?=\D*$)/, '$1');
+}
+
+/** Other letters are refused: dropping the M of "1.5M€" would store the wrong amount. */
+function isCurrencyLabel(affixes: string, currency: string, symbol: string): boolean {
+  const code = currency.toLowerCase();
+  const country = `us|${code.slice(0, 2)}|${code}`;
+  const sign = new RegExp(`^(${country}|nt|[acrs])?\\p{Sc}(${country})?$`, 'u');
+  const isLabel = (word: string): boolean =>
+    word === code || word === symbol.replace(/\./g, '') || sign.test(word) || CURRENCY_WORDS.test(word);
+  const words = affixes.split(/[\s()+-]+/).filter(Boolean);
+  return words.every(isLabel) || isLabel(words.join(''));
 }
 
 function splitAtDecimalMark(figure: string, decimalMark: string): [whole: string, decimals: string] {
@@ -50,18 +68,18 @@ function splitAtDecimalMark(figure: string, decimalMark: string): [whole: string
 export function readTypedAmount(text: string, notation: MoneyNotation): TypedAmount {
   if (text.trim() === '') return { problem: 'amountMissing' };
   if (text.length > LONGEST_TEXT) return { problem: /^[\d\s.,]+$/.test(text) ? 'amountTooLarge' : 'amountMalformed' };
+  if (MISLEADING.test(text.trim())) return MALFORMED;
 
-  // A dot after a letter closes an abbreviation, as in "Rs.50". ",-" means no cents.
-  const cleaned = plainCharacters(text)
-    .replace(/(\p{L})\./gu, '$1 ')
-    .replace(/(\d)[.,]-+/, '$1');
+  const symbol = plainCharacters(notation.symbol);
+  const cleaned = withoutStrayDots(plainCharacters(text), symbol);
   const parts = /^(\D*?)([.,]?\d(?:[\d\s'.,]*\d)?[.,]?)(\D*)$/.exec(cleaned);
-  if (!parts) return MALFORMED;
+  if (!parts || UNCLEAR_DOT.test(cleaned)) return MALFORMED;
   const [, before = '', figure = '', after = ''] = parts;
   const affixes = `${before} ${after}`;
   const signs = affixes.replace(/[^()+-]/g, '');
-  if (!['', '+', '-', '()'].includes(signs) || /[.,]/.test(affixes) || !isCurrencyLabel(affixes, notation))
-    return MALFORMED;
+  const bracketed = signs === '()' && before.includes('(') && after.includes(')');
+  if (!bracketed && !['', '+', '-'].includes(signs)) return MALFORMED;
+  if (MAGNITUDE.test(after) || !isCurrencyLabel(affixes, notation.currency, symbol)) return MALFORMED;
 
   const [grouped, decimals] = splitAtDecimalMark(figure, notation.decimalMark);
   const marks = new Set(grouped.match(/\D/g));
@@ -74,5 +92,5 @@ export function readTypedAmount(text: string, notation: MoneyNotation): TypedAmo
   }
   const size = Number(grouped.replace(/\D/g, '') + decimals.slice(0, notation.digits).padEnd(notation.digits, '0'));
   if (size >= AMOUNT_CEILING) return { problem: 'amountTooLarge' };
-  return { amount: signs === '-' || signs === '()' ? 0 - size : size };
+  return { amount: signs === '-' || bracketed ? 0 - size : size };
 }
