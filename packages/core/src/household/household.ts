@@ -30,11 +30,14 @@ async function requireHousehold(scope: Scope): Promise<HouseholdRecord> {
   return household;
 }
 
+/** Does nothing once there is a household, so a double tap sets up one. */
 export async function setUpHousehold(
-  { db, now, newId }: Scope,
+  scope: Scope,
   draft: SetupDraft,
   categories: readonly CategoryDraft[],
 ): Promise<void> {
+  if (await findHousehold(scope)) return;
+  const { db, now, newId } = scope;
   const { cycleType, anchorDate, ...details } = field.parsed(setupDraft, draft);
   await insertRecords(db, 'household', [
     { ...details, id: newId(), lockEnabled: false, createdAt: now, schemaVersion: FILE_VERSION },

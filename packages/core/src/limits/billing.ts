@@ -18,12 +18,17 @@ export interface Billing {
 const STORE_PATIENCE_MS = 8000;
 
 /** The store's answer, or null when it is offline, slow or refusing, and the cached entitlement stands. */
-export function askStore(billing: Billing, question: keyof Billing): Promise<Entitlement | null> {
-  return new Promise((resolve) => {
+export async function askStore(billing: Billing, question: keyof Billing): Promise<Entitlement | null> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const givenUp = new Promise<null>((resolve) => {
     // A purchase waits on a person at the store's own sheet, so it is never cut short.
-    const timer = question === 'purchaseLifetime' ? undefined : setTimeout(() => resolve(null), STORE_PATIENCE_MS);
-    billing[question]()
-      .then(resolve, () => resolve(null))
-      .finally(() => clearTimeout(timer));
+    if (question !== 'purchaseLifetime') timer = setTimeout(() => resolve(null), STORE_PATIENCE_MS);
   });
+  try {
+    return await Promise.race([billing[question](), givenUp]);
+  } catch {
+    return null;
+  } finally {
+    clearTimeout(timer);
+  }
 }
