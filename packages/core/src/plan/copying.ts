@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { sumOf } from '../collections';
 import type { Day, DaySpan } from '../dates/day';
 import type { Scope } from '../db/scope';
@@ -32,19 +32,21 @@ async function billsIn(scope: Scope, cycle: DaySpan): Promise<Occurrence[]> {
   return (await occurrencesIn(scope, cycle)).filter((bill) => isSpending(bill) && isScheduled(bill));
 }
 
-/** The last planned cycle before the one that holds `day`, ready to copy. Null when there is none. */
+/** The last cycle before the one that holds `day` with an amount that can be copied. Null when there is none. */
 export async function copyOffer(scope: Scope, day: Day = scope.today): Promise<CopyOffer | null> {
   const payCycle = await currentPayCycle(scope);
   const cycle = cycleOn(payCycle, day);
-  const lastPlanned = await scope.db.value<Day | null>(
-    sql`SELECT max(cycleStart) FROM allocations WHERE cycleStart < ${cycle.start} AND plannedAmount > 0`,
-  );
+  const categories = (await allCategories(scope)).filter(isPlannable);
+  if (categories.length === 0) return null;
+  const lastPlanned = await scope.db.value<Day | null>(sql`
+    SELECT max(cycleStart) FROM allocations
+    WHERE cycleStart < ${cycle.start} AND plannedAmount > 0 AND +categoryId IN (${join(categories.map(({ id }) => id))})`);
   if (!lastPlanned) return null;
 
   const source = cycleOn(payCycle, lastPlanned);
   const planned = await plannedIn(scope, source);
   const [then, now] = [await billsIn(scope, source), await billsIn(scope, cycle)];
-  const lines = (await allCategories(scope)).filter(isPlannable).map((category): CopyLine => {
+  const lines = categories.map((category): CopyLine => {
     const totalOf = (bills: Occurrence[]): Minor =>
       sumOf(bills, (bill) => (bill.item.categoryId === category.id ? bill.amount : 0));
     const [asItWas, billsThen, billsNow] = [planned.get(category.id) ?? 0, totalOf(then), totalOf(now)];

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { isDebtKind, liveAccounts } from '../accounts/accounts';
-import { sumOf } from '../collections';
+import { indexedById, sumOf } from '../collections';
 import type { Day, DaySpan } from '../dates/day';
 import type { Scope } from '../db/scope';
 import { findRecord, selectRecords } from '../db/store';
@@ -9,8 +9,9 @@ import type { Minor } from '../money/minor';
 import type { Id } from '../records/fields';
 import type { EntryRecord } from '../records/schemas';
 import { isExpectedIncome, isSpending, type Occurrence } from '../recurring/occurrences';
+import { isRefund } from '../transactions/entries';
 import { FIGURE_CONDITIONS, type PlanFigure } from '../transactions/feed';
-import { UNCATEGORIZED } from './categories';
+import { allCategories, UNCATEGORIZED } from './categories';
 import { cycleRun, type Cycle } from './cycles';
 import { cycleFigures, emptyLine, type CategoryLine, type CycleFigures } from './figures';
 import { currentPayCycle } from './pay-cycle';
@@ -45,7 +46,11 @@ function entriesBehind({ db }: Scope, figure: PlanFigure, { start, end }: DaySpa
 
 export async function incomeOf(scope: Scope, { cycle, open }: CycleFigures): Promise<CycleIncome> {
   const entries = await entriesBehind(scope, 'income', cycle);
-  const occurrences = open.filter(isExpectedIncome);
+  const categories = indexedById(await allCategories(scope));
+  // What will be a refund once recorded is not income before then either.
+  const occurrences = open
+    .filter(isExpectedIncome)
+    .filter(({ item }) => !isRefund({ type: 'income' }, categories.get(item.categoryId ?? UNCATEGORIZED)));
   const [received, expected] = [sumOf(entries, (entry) => entry.amount), sumOf(occurrences, (due) => due.amount)];
   return { entries, received, occurrences, expected, total: received + expected };
 }
