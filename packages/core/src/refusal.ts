@@ -42,6 +42,7 @@ export const PROBLEMS = [
   'alreadyLinked',
   'notAnOccurrence',
   'beforeTracking',
+  'beyondHorizon',
   'sameMonthDay',
   'limitReached',
   'readOnly',

@@ -44,6 +44,7 @@ export const problem = {
   alreadyLinked: 'That entry already records another item.',
   notAnOccurrence: 'That date is no longer on this item’s schedule.',
   beforeTracking: 'That is before this item was tracked. Record it instead, or choose a later day.',
+  beyondHorizon: 'Choose a day in the next 12 months.',
   sameMonthDay: 'Choose a different day of the month.',
   limitReached: 'This plan has reached its limit.',
   readOnly: 'This plan is over the free limits, so it is read-only.',

@@ -34,10 +34,19 @@ const recurringFields = recurringRecord
     amountFrom: field.day.nullish(),
   });
 
+/** A second date left over from another frequency means nothing. */
+function secondStartOf({
+  frequency,
+  secondStartDate,
+}: Pick<RecurringRecord, 'frequency'> & { secondStartDate?: Day | null }): Day | null {
+  return (frequency === 'monthly' && secondStartDate) || null;
+}
+
 export const recurringDraft = recurringFields.superRefine((draft, context) => {
   const refuse = (at: string, problem: Problem): void =>
     context.addIssue({ code: 'custom', path: [at], message: problem });
-  const { startDate, secondStartDate, endDate } = draft;
+  const { startDate, endDate } = draft;
+  const secondStartDate = secondStartOf(draft);
   if (endDate && endDate < startDate) refuse('endDate', 'endBeforeStart');
   else if (endDate && secondStartDate && endDate < secondStartDate) refuse('endDate', 'endBeforeStart');
   if (draft.kind !== 'income' && draft.toAccountId === draft.accountId) refuse('toAccountId', 'sameAccount');
@@ -47,14 +56,9 @@ export const recurringDraft = recurringFields.superRefine((draft, context) => {
 export type RecurringDraft = z.input<typeof recurringDraft>;
 export type ScheduleDraft = Pick<RecurringDraft, keyof Schedule | 'secondStartDate'>;
 
-function schedulesOf({
-  frequency,
-  startDate,
-  endDate = null,
-  endOfMonth,
-  weekendShift,
-  secondStartDate,
-}: ScheduleDraft): [Schedule, ...Schedule[]] {
+function schedulesOf(draft: ScheduleDraft): [Schedule, ...Schedule[]] {
+  const { frequency, startDate, endDate = null, endOfMonth, weekendShift } = draft;
+  const secondStartDate = secondStartOf(draft);
   const schedule = {
     frequency,
     startDate,
@@ -62,7 +66,7 @@ function schedulesOf({
     weekendShift,
     endOfMonth: (endOfMonth && stepsByMonth(frequency)) || null,
   };
-  if (!secondStartDate || frequency !== 'monthly') return [schedule];
+  if (!secondStartDate) return [schedule];
   return [
     { ...schedule, endOfMonth: null },
     { ...schedule, startDate: secondStartDate },

@@ -3,14 +3,14 @@ import sql from 'sql-template-tag';
 import * as z from 'zod';
 import { compareDays, daysFrom, earlierDay, FIRST_DAY, plusDays, type Day } from '../dates/day';
 import type { Scope } from '../db/scope';
-import { findRecord, requireRecord, saveRecords, selectRecords } from '../db/store';
+import { anyRow, findRecord, requireRecord, saveRecords, selectRecords } from '../db/store';
 import * as field from '../records/fields';
 import type { Id } from '../records/fields';
 import type { EntryRecord } from '../records/schemas';
 import { Refusal } from '../refusal';
 import type { EntryDraft } from '../transactions/entries';
 import { folded } from '../transactions/folding';
-import { entryTypeOf, movementOf, occurrenceOf, type Occurrence, type OccurrenceKey } from './occurrences';
+import { entryTypeOf, horizonOf, movementOf, occurrenceOf, type Occurrence, type OccurrenceKey } from './occurrences';
 import { isNominalDate, priceOn, shiftedDate, type OccurrenceChange } from './series';
 
 export interface SettledOccurrence extends Occurrence {
@@ -52,11 +52,15 @@ export function draftFor(occurrence: Occurrence, today: Day): EntryDraft {
   };
 }
 
+/** A link to a deleted item can't be undone from any screen, so it doesn't hold the entry. */
+const UNLINKED = sql`(recurringId IS NULL OR recurringId IN (SELECT id FROM recurring WHERE deletedAt IS NOT NULL))`;
+
 export async function linkEntry(scope: Scope, key: OccurrenceKey, entryId: Id): Promise<void> {
   await requireUnrecorded(scope, key);
   const entry = await requireRecord(scope.db, 'transactions', entryId);
   if (entry.status !== 'active') throw new Refusal('notActive');
-  if (entry.recurringId) throw new Refusal('alreadyLinked');
+  if (!(await anyRow(scope.db, sql`SELECT 1 FROM transactions WHERE id = ${entryId} AND ${UNLINKED}`)))
+    throw new Refusal('alreadyLinked');
   await scope.db.all(
     sql`UPDATE transactions SET recurringId = ${key.recurringId}, occurrenceDate = ${key.occurrenceDate} WHERE id = ${entryId}`,
   );
@@ -78,10 +82,15 @@ export const LINK_REACH_DAYS = 31;
 const MOST_CANDIDATES = 40;
 const LIKELY_SCORE = 4;
 
+/** One or two letters turn up inside too many words to mean anything. */
+function mentions(text: string, part: string): boolean {
+  return part.length > 2 ? text.includes(part) : text.split(/\s+/).includes(part);
+}
+
 function resemblance(entry: EntryRecord, { item, amount }: Occurrence): number {
   const [payee, name] = [folded(entry.payee ?? ''), folded(item.name)];
   return (
-    4 * Number(payee.length > 2 && (payee.includes(name) || name.includes(payee))) +
+    4 * Number(payee !== '' && (mentions(payee, name) || mentions(name, payee))) +
     2 * Number(entry.amount === amount) +
     Number(Math.abs(entry.amount - amount) * 10 <= amount) +
     2 *
@@ -105,7 +114,7 @@ export async function linkCandidates(scope: Scope, key: OccurrenceKey): Promise<
     sql`
     INDEXED BY transactions_feed
     WHERE status = 'active' AND date BETWEEN ${plusDays(due, -LINK_REACH_DAYS)} AND ${plusDays(due, LINK_REACH_DAYS)}
-      AND type = ${entryTypeOf(item)} AND recurringId IS NULL`,
+      AND type = ${entryTypeOf(item)} AND ${UNLINKED}`,
   );
   return nearby
     .map((entry) => ({ entry, score: resemblance(entry, occurrence), distance: Math.abs(daysFrom(due, entry.date)) }))
@@ -141,7 +150,10 @@ export async function adjustOccurrence(scope: Scope, key: OccurrenceKey, draft: 
   const usual = { due: shiftedDate(item, nominal), amount: priceOn(item, nominal) };
   const { due, amount } = draft ? field.parsed(adjustmentDraft, draft) : usual;
   // It would leave the review without having been recorded or skipped.
-  if (due !== usual.due && due < (item.trackFrom ?? FIRST_DAY)) throw new Refusal('beforeTracking', { at: 'due' });
+  if (due !== usual.due) {
+    if (due < (item.trackFrom ?? FIRST_DAY)) throw new Refusal('beforeTracking', { at: 'due' });
+    if (due > horizonOf(scope.today)) throw new Refusal('beyondHorizon', { at: 'due' });
+  }
   await changeOccurrence(scope, occurrence, {
     movedTo: due === usual.due ? undefined : due,
     amount: amount === usual.amount ? undefined : amount,
