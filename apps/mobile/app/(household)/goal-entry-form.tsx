@@ -1,0 +1,1 @@
+export { GoalEntryFormScreen as default } from '@/components/goals/GoalEntryFormScreen';

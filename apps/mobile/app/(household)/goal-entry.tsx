@@ -1,0 +1,1 @@
+export { GoalEntryScreen as default } from '@/components/goals/GoalEntryScreen';
