@@ -3,7 +3,8 @@ import { t } from './i18n';
 
 export function refusalText({ problem, detail }: Refusal, money?: MoneyNotation): string {
   const { amount = 0, available = 0, value = '' } = detail;
-  return t(`problem.${problem}`, { value, amount: money?.show(amount), available: money?.show(available) });
+  const show = money?.show ?? String;
+  return t(`problem.${problem}`, { value, amount: show(amount), available: show(available) });
 }
 
 /** Why a file was turned down, with the place of its first fault. */

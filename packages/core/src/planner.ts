@@ -1,13 +1,13 @@
 import { replacePlan } from './backup/restore';
 import type { PlanFile, Progress } from './backup/format';
 import { localDay } from './dates/day';
+import { dropAll, schemaObjects } from './db/catalog';
 import { Database, type SqlDriver } from './db/database';
 import { applyMigrations, prepareDatabase } from './db/migrations';
 import { serialQueue } from './db/queue';
 import type { Scope } from './db/scope';
 import { currentUsage, exceededLimit, limitsFor } from './limits/limits';
 import type { Id } from './records/fields';
-import { TABLES } from './records/schemas';
 import { Refusal } from './refusal';
 
 export interface PlannerSetup {
@@ -60,7 +60,7 @@ export async function openPlanner({ driver, clock, newId, hasLifetime }: Planner
     restore: (file, onProgress) => wholesale((scope) => replacePlan(scope, file, onProgress)),
     async erase() {
       await wholesale(async () => {
-        await db.exec(TABLES.map((table) => `DROP TABLE ${table}`).join('; '));
+        await dropAll(db, await schemaObjects(db, 'view', 'table'));
         await applyMigrations(db, 0);
       });
       // The freed pages are zeroed already. This only gives the space back, so the erase stands if it fails.

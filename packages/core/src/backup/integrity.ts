@@ -1,4 +1,5 @@
 // The checks on a file that span records.
+import { sumOf } from '../collections';
 import { isSingleTable, type ListTable } from '../db/store';
 import type { VersionedTable } from '../db/versions';
 import { exceededLimit, LIFETIME_LIMITS, type Usage } from '../limits/limits';
@@ -107,10 +108,14 @@ function checkTotals(file: PlanFile): void {
     });
   add('accounts', 'openingBalance', (account) => account.openingBalance);
   add('transactions', 'amount', (entry) => entry.amount);
+  add('receiptLines', 'amount', (line) => line.amount);
   add('allocations', 'plannedAmount', (allocation) => allocation.plannedAmount);
   add('goals', 'targetAmount', (goal) => goal.targetAmount);
   add('goalEntries', 'amount', (entry) => entry.amount);
-  add('recurring', 'amount', (item) => item.amount * (timesPerYear(item.frequency) + 1));
+  add('recurring', 'amount', ({ amount, frequency, earlierAmounts, exceptions }) => {
+    const highest = (earlierAmounts ?? []).reduce((most, earlier) => Math.max(most, earlier.amount), amount);
+    return highest * (timesPerYear(frequency) + 1) + sumOf(exceptions ?? [], (exception) => exception.amount ?? 0);
+  });
 }
 
 export function usageOf({ accounts, transactions, goals, recurring }: PlanFile): Usage {

@@ -1,11 +1,11 @@
 import coerce from 'semver/functions/coerce';
 import gt from 'semver/functions/gt';
 import * as z from 'zod';
-import { sumOf } from '../collections';
+import { memoized, sumOf } from '../collections';
 import type { Day } from '../dates/day';
 import { isSingleTable } from '../db/store';
 import { parsed, timestamp } from '../records/fields';
-import { RECORD_SCHEMAS, TABLES } from '../records/schemas';
+import { RECORD_SCHEMAS, TABLES, type Table } from '../records/schemas';
 import { Refusal } from '../refusal';
 import { checkIntegrity } from './integrity';
 import {
@@ -20,6 +20,9 @@ import {
 import { normalize } from './normalize';
 
 const anyList = z.custom<unknown[]>(Array.isArray);
+
+/** Where code can't be generated, zod hands the schema back as it is. */
+const compiledSchema = memoized((table: Table) => z.compile(RECORD_SCHEMAS[table]));
 
 /** Call it with a file's size before reading the file. */
 export function checkFileSize(bytes: number): void {
@@ -55,7 +58,7 @@ export async function readPlanFile(text: string, today: Day, onProgress?: Progre
   const checked: Record<string, unknown> = { exportedAt: timestamp.safeParse(envelope.exportedAt).data ?? null };
 
   for (const table of TABLES) {
-    const schema = RECORD_SCHEMAS[table];
+    const schema = compiledSchema(table);
     if (isSingleTable(table)) {
       checked[table] = parsed(schema, envelope[table], [table]);
       continue;

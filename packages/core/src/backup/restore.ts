@@ -1,9 +1,10 @@
-import sql from 'sql-template-tag';
 import { indexedById, memoized, sumOf } from '../collections';
-import { columnValues } from '../db/columns';
+import { sameValues } from '../db/columns';
+import { dropAll, schemaObjects } from '../db/catalog';
 import type { Scope } from '../db/scope';
 import { insertRecords, isSingleTable, type ListTable } from '../db/store';
 import { findHousehold, noteLockSetting } from '../household/household';
+import { sumMonthsAnew } from '../plan/sums';
 import { recurringRecord, TABLES, type RecordOf } from '../records/schemas';
 import { eachStoredChunk } from './export';
 import { CHUNK_ROWS, recordsOf, rowCounter, type PlanFile, type Progress } from './format';
@@ -12,13 +13,10 @@ import { CHUNK_ROWS, recordsOf, rowCounter, type PlanFile, type Progress } from 
 export async function replacePlan(scope: Scope, file: PlanFile, onProgress?: Progress): Promise<void> {
   const { db } = scope;
   const locked = (await findHousehold(scope))?.lockEnabled ?? false;
-  // Building an index once, after the rows, is several times faster than keeping it up row by row.
-  const indexes = await db.all<{ name: string; sql: string }>(
-    sql`SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND sql IS NOT NULL`,
-  );
-  await db.exec(
-    [...indexes.map(({ name }) => `DROP INDEX ${name}`), ...TABLES.map((table) => `DELETE FROM ${table}`)].join('; '),
-  );
+  // Building an index or a sum once, after the rows, is several times faster than keeping it up row by row.
+  const upkeep = await schemaObjects(db, 'index', 'trigger');
+  await dropAll(db, upkeep);
+  await db.exec(TABLES.map((table) => `DELETE FROM ${table}`).join('; '));
 
   // The indexes take about as long as the rows.
   const rows = sumOf(TABLES, (table) => recordsOf(file, table).length);
@@ -31,9 +29,10 @@ export async function replacePlan(scope: Scope, file: PlanFile, onProgress?: Pro
       await count(chunk.length);
     }
   }
-  for (const index of indexes) {
-    await db.exec(index.sql);
-    await count(Math.ceil(rows / indexes.length));
+  await sumMonthsAnew(scope);
+  for (const { definition } of upkeep) {
+    await db.exec(definition);
+    await count(Math.ceil(rows / upkeep.length));
   }
   await noteLockSetting(scope, locked);
 }
@@ -69,6 +68,5 @@ export async function restoreLoss(scope: Scope, file: PlanFile, onProgress?: Pro
 
 /** A recurring item is parsed first, which puts the keys of its nested lists in the order that the file's have. */
 function sameRecord(table: ListTable, mine: RecordOf<ListTable>, theirs: RecordOf<ListTable>): boolean {
-  const stored = table === 'recurring' ? recurringRecord.parse(mine) : mine;
-  return JSON.stringify(columnValues(table, stored)) === JSON.stringify(columnValues(table, theirs));
+  return sameValues(table, table === 'recurring' ? recurringRecord.parse(mine) : mine, theirs);
 }

@@ -8,34 +8,34 @@ interface Column {
   name: string;
   /** Left out of the record when null. */
   optional: boolean;
-  /** SQL for the column's value inside a JSON object. */
-  asJson: string;
+  /** SQL for the column's value as JSON text, where SQLite would not write it that way by itself. */
+  asJson?: string;
 }
 
 function describeColumn(name: string, schema: z.core.$ZodType): Column {
   let inner = schema;
   while (inner instanceof z.ZodOptional || inner instanceof z.ZodNullable) inner = inner.unwrap();
-  let asJson = name;
-  if (inner instanceof z.ZodBoolean) asJson = `json(CASE ${name} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END)`;
-  if (inner instanceof z.ZodArray) asJson = `json(${name})`;
-  return { name, optional: schema instanceof z.ZodOptional, asJson };
+  const column = { name, optional: schema instanceof z.ZodOptional };
+  if (inner instanceof z.ZodBoolean)
+    return { ...column, asJson: `CASE ${name} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END` };
+  return inner instanceof z.ZodArray ? { ...column, asJson: name } : column;
 }
 
 const columnsOf = memoized((table: Table) =>
   Object.entries(RECORD_SCHEMAS[table].shape).map(([name, schema]) => describeColumn(name, schema)),
 );
 
-function jsonObject(columns: Column[]): string {
-  return `json_object(${columns.map(({ name, asJson }) => `'${name}', ${asJson}`).join(', ')})`;
-}
-
 /** SQL that turns a row into its record as JSON text. One string crosses to JavaScript far faster than many cells. */
 export const recordJson = memoized((table: Table): string => {
-  const always = jsonObject(columnsOf(table).filter((column) => !column.optional));
-  const optional = columnsOf(table).filter((column) => column.optional);
-  if (optional.length === 0) return always;
-  const noneSet = optional.map(({ name }) => `${name} IS NULL`).join(' AND ');
-  return `iif(${noneSet}, ${always}, json_patch(${always}, ${jsonObject(optional)}))`;
+  const always = columnsOf(table)
+    .filter(({ optional }) => !optional)
+    .map(({ name, asJson }) => `'${name}', ${asJson ? `json(${asJson})` : name}`);
+  // `||` gives null for a null column, and `concat` leaves nulls out.
+  const whenSet = columnsOf(table)
+    .filter(({ optional }) => optional)
+    .map(({ name, asJson }) => `',"${name}":' || ${asJson ?? `nullif(json_quote(${name}), 'null')`}`);
+  const object = `json_object(${always.join(', ')})`;
+  return whenSet.length ? `concat(rtrim(${object}, '}'), ${whenSet.join(', ')}, '}')` : object;
 });
 
 export function columnNames(table: Table): string[] {
@@ -43,9 +43,21 @@ export function columnNames(table: Table): string[] {
   return table === 'transactions' ? [...names, 'searchText'] : names;
 }
 
+function valueIn(record: object, name: string): unknown {
+  return (record as Record<string, unknown>)[name] ?? null;
+}
+
 /** The record's values in the order of `columnNames`. */
 export function columnValues<Name extends Table>(table: Name, record: RecordOf<Name>): unknown[] {
-  const values = columnsOf(table).map(({ name }) => (record as Record<string, unknown>)[name] ?? null);
+  const values = columnsOf(table).map(({ name }) => valueIn(record, name));
   if (table === 'transactions') values.push(searchTextOf(record as EntryRecord));
   return values;
+}
+
+/** Whether the two would be stored alike. */
+export function sameValues<Name extends Table>(table: Name, a: RecordOf<Name>, b: RecordOf<Name>): boolean {
+  return columnsOf(table).every(({ name }) => {
+    const [one, other] = [valueIn(a, name), valueIn(b, name)];
+    return one === other || JSON.stringify(one) === JSON.stringify(other);
+  });
 }

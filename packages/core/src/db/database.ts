@@ -10,6 +10,9 @@ export interface SqlDriver {
 }
 
 export class Database {
+  /** Null while unknown. */
+  private checksForeignKeys: boolean | null = null;
+
   constructor(private readonly driver: SqlDriver) {}
 
   exec(script: string): Promise<void> {
@@ -28,9 +31,14 @@ export class Database {
 
   /** All of `work` is stored, or none of it. */
   async atomically<Result>(work: () => Promise<Result>, { foreignKeys = true } = {}): Promise<Result> {
+    // SQLite ignores this pragma inside a transaction, and compiles every prepared statement again after it.
+    if (this.checksForeignKeys !== foreignKeys) {
+      this.checksForeignKeys = null;
+      await this.exec(`PRAGMA foreign_keys = ${foreignKeys}`);
+      this.checksForeignKeys = foreignKeys;
+    }
     try {
-      // SQLite ignores this pragma inside a transaction.
-      await this.exec(`PRAGMA foreign_keys = ${foreignKeys}; BEGIN IMMEDIATE`);
+      await this.exec('BEGIN IMMEDIATE');
       const result = await work();
       await this.exec('COMMIT');
       return result;

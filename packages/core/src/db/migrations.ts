@@ -15,8 +15,9 @@ export async function prepareDatabase(db: Database): Promise<void> {
   const version = await db.value<number>(sql`PRAGMA user_version`);
   if (version > MIGRATIONS.length) throw new Refusal('newerDatabase');
   // secure_delete zeroes freed pages, so that a replaced or erased plan can't be read from the file.
-  await db.exec(
-    'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY',
-  );
+  // Emptying the journal after a save is as safe as deleting it, and spares the file system a new file each time.
+  await db.exec(`
+    PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE;
+    PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY`);
   if (version < MIGRATIONS.length) await db.atomically(() => applyMigrations(db, version));
 }

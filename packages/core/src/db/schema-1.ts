@@ -1,3 +1,45 @@
+/** Triggers that run `tally` with a plus for each row as it now is, and with a minus for each as it was. */
+function tallied(table: string, tally: (sign: '+' | '-', row: 'new' | 'old') => string): string {
+  return `
+CREATE TRIGGER ${table}_added AFTER INSERT ON ${table} BEGIN ${tally('+', 'new')} END;
+CREATE TRIGGER ${table}_changing BEFORE UPDATE ON ${table} BEGIN ${tally('-', 'old')} END;
+CREATE TRIGGER ${table}_changed AFTER UPDATE ON ${table} BEGIN ${tally('+', 'new')} END;`;
+}
+
+const ENTRY_TRIGGERS = tallied(
+  'transactions',
+  (sign, row) => `
+  INSERT INTO spendingMonths
+  SELECT category, month, partner, ${sign}spent, ${sign}received FROM categoryFlows WHERE seq = ${row}.seq
+  ON CONFLICT DO UPDATE SET spent = spent + excluded.spent, received = received + excluded.received;
+  INSERT INTO leftOverMonths SELECT category, month, ${sign}(received - spent) FROM categoryFlows WHERE seq = ${row}.seq
+  ON CONFLICT DO UPDATE SET amount = amount + excluded.amount;`,
+);
+
+const ALLOCATION_TRIGGERS = tallied(
+  'allocations',
+  (sign, row) => `
+  INSERT INTO leftOverMonths VALUES (${row}.categoryId, substr(${row}.cycleStart, 1, 7), ${sign}${row}.plannedAmount)
+  ON CONFLICT DO UPDATE SET amount = amount + excluded.amount;`,
+);
+
+// Sums by calendar month, so that ten years of carry-over are 120 rows to add up. '' stands for no category.
+// Nothing deletes a transaction or an allocation but an import, which sums the months again.
+const MONTH_SUMS = `
+CREATE VIEW categoryFlows AS
+  SELECT seq, date, coalesce(categoryId, '') AS category, substr(date, 1, 7) AS month, partner,
+    amount * (type = 'expense') AS spent, amount * (type = 'income') AS received
+  FROM transactions WHERE status = 'active' AND type <> 'transfer';
+CREATE TABLE spendingMonths (
+  category TEXT NOT NULL, month TEXT NOT NULL, partner TEXT NOT NULL, spent INTEGER NOT NULL, received INTEGER NOT NULL,
+  PRIMARY KEY (category, month, partner)
+) WITHOUT ROWID;
+CREATE TABLE leftOverMonths (
+  category TEXT NOT NULL, month TEXT NOT NULL, amount INTEGER NOT NULL, PRIMARY KEY (category, month)
+) WITHOUT ROWID;
+${ENTRY_TRIGGERS}
+${ALLOCATION_TRIGGERS}`;
+
 // `seq` keeps the order in which records were saved. Ids are unique by named indexes, not by constraints,
 // so that an import can build every index once, after its rows.
 export const INITIAL_SCHEMA = `
@@ -58,6 +100,8 @@ CREATE TABLE milestones (
   awaitsCelebration INTEGER NOT NULL DEFAULT 0
 );
 
+${MONTH_SUMS}
+
 CREATE UNIQUE INDEX accounts_id ON accounts (id);
 CREATE UNIQUE INDEX categories_id ON categories (id);
 CREATE UNIQUE INDEX recurring_id ON recurring (id);
@@ -71,7 +115,6 @@ CREATE UNIQUE INDEX milestones_once ON milestones (goalId, percent);
 
 CREATE INDEX transactions_feed ON transactions (date, seq, searchText, categoryId) WHERE status = 'active';
 CREATE INDEX transactions_account ON transactions (accountId, type, date, amount) WHERE status = 'active';
-CREATE INDEX transactions_category ON transactions (categoryId, type, date, amount) WHERE status = 'active';
 CREATE INDEX transactions_received ON transactions (toAccountId, date, amount)
   WHERE status = 'active' AND type = 'transfer';
 CREATE INDEX transactions_occurrence ON transactions (recurringId, occurrenceDate)

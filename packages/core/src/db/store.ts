@@ -4,6 +4,7 @@ import type { RecordOf, Table } from '../records/schemas';
 import { Refusal } from '../refusal';
 import { columnNames, columnValues, recordJson } from './columns';
 import type { Database } from './database';
+import { handedRows } from './handed-rows';
 
 export type SingleTable = 'household' | 'payCycle';
 export type ListTable = Exclude<Table, SingleTable>;
@@ -56,11 +57,11 @@ export async function insertRecords<Name extends Table>(
 ): Promise<void> {
   if (records.length === 0) return;
   const names = columnNames(table);
-  const rows = JSON.stringify(records.map((record) => columnValues(table, record)));
-  await db.all(sql`
-    INSERT INTO ${raw(table)} (${raw(names.join(', '))})
-    SELECT ${raw(names.map((_, position) => `value ->> ${position}`).join(', '))} FROM json_each(${rows})
-    WHERE true ${onConflict}`);
+  const rows = handedRows(
+    names,
+    records.map((record) => columnValues(table, record)),
+  );
+  await db.all(sql`INSERT INTO ${raw(table)} (${raw(names.join(', '))}) ${rows} WHERE true ${onConflict}`);
 }
 
 /** Adds the records, or updates those whose id is known. */

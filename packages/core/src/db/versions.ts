@@ -28,17 +28,19 @@ export async function versionChain<Name extends VersionedTable>(
   id: Id,
 ): Promise<RecordOf<Name>[]> {
   const name = raw(table);
-  return selectRecords(
+  const versions = await selectRecords(
     db,
     table,
     sql`
-    JOIN (
+    WHERE id IN (
       WITH RECURSIVE
-        older (link, age) AS (
-          SELECT ${id}, 0 UNION ALL SELECT supersedesId, age + 1 FROM older JOIN ${name} ON id = link),
-        newer (link, age) AS (
-          SELECT ${id}, 0 UNION ALL SELECT id, age - 1 FROM newer JOIN ${name} ON supersedesId = link)
-      SELECT * FROM older UNION SELECT * FROM newer
-    ) ON id = link ORDER BY age`,
+        older (link) AS (SELECT ${id} UNION ALL SELECT supersedesId FROM older CROSS JOIN ${name} ON id = link),
+        newer (link) AS (SELECT ${id} UNION ALL SELECT id FROM newer CROSS JOIN ${name} ON supersedesId = link)
+      SELECT link FROM older UNION ALL SELECT link FROM newer)`,
   );
+  // An imported file may list a chain in any order, so the links decide.
+  const correctionOf = new Map(versions.map((version) => [version.supersedesId, version]));
+  const chain: RecordOf<Name>[] = [];
+  for (let version = correctionOf.get(null); version; version = correctionOf.get(version.id)) chain.push(version);
+  return chain.reverse();
 }

@@ -21,10 +21,11 @@ export function hasRoomFor(kind: Limited, usage: Usage, limits: Usage): boolean 
 }
 
 export async function currentUsage({ db }: Scope): Promise<Usage> {
-  // SQLite counts a whole table by its pages, so subtracting the few retired rows beats visiting the active ones.
+  // No transaction is ever deleted, so the last `seq` counts them all and only the few retired ones are visited.
   const [usage] = await db.all<Usage>(sql`SELECT
     (SELECT count(*) FROM accounts WHERE deletedAt IS NULL) AS accounts,
-    (SELECT count(*) FROM transactions) - (SELECT count(*) FROM transactions WHERE status <> 'active') AS transactions,
+    (SELECT coalesce(max(seq), 0) FROM transactions)
+      - (SELECT count(*) FROM transactions WHERE status <> 'active') AS transactions,
     (SELECT count(*) FROM goals WHERE deletedAt IS NULL) AS goals,
     (SELECT count(*) FROM recurring WHERE deletedAt IS NULL) AS recurring`);
   return usage as Usage;

@@ -4,7 +4,7 @@ import type { Scope } from '../db/scope';
 import { selectRecords } from '../db/store';
 import { allCategories, UNCATEGORIZED } from '../plan/categories';
 import type { Id } from '../records/fields';
-import type { EntryRecord, Partner } from '../records/schemas';
+import { ENTRY_TYPES, type EntryRecord, type Partner } from '../records/schemas';
 import type { EntryType } from './entries';
 import { folded } from './folding';
 
@@ -54,10 +54,9 @@ async function searchConditions(scope: Scope, text: string): Promise<Sql[]> {
   });
 }
 
-function filterConditions({ accountId, partner, categoryId, type, figure, from, to }: FeedFilter): Sql[] {
+function filterConditions({ partner, categoryId, type, figure, from, to }: FeedFilter): Sql[] {
   const uncategorized = sql`(categoryId IS NULL AND type <> 'transfer')`;
   return [
-    accountId && sql`(accountId = ${accountId} OR (type = 'transfer' AND toAccountId = ${accountId}))`,
     partner && sql`partner = ${partner}`,
     categoryId && (categoryId === UNCATEGORIZED ? uncategorized : sql`categoryId = ${categoryId}`),
     type && sql`type = ${type}`,
@@ -75,20 +74,30 @@ export async function feedPage(scope: Scope, filter: FeedFilter, after: Id | nul
     ...(await searchConditions(scope, filter.text ?? '')),
   ];
   if (after) conditions.push(sql`(date, seq) < (SELECT date, seq FROM transactions WHERE id = ${after})`);
+  const newest = sql`ORDER BY date DESC, seq DESC LIMIT ${PAGE_SIZE + 1}`;
+  const candidates = walksFor(filter).map(
+    ({ index, only }) => sql`
+    SELECT * FROM (
+      SELECT seq FROM transactions INDEXED BY ${raw(filter.voided ? 'transactions_retired' : index)}
+      WHERE ${join([...only, ...conditions], ' AND ')} ${newest})`,
+  );
   const found = await selectRecords(
     scope.db,
     'transactions',
-    sql`
-    WHERE seq IN (
-      SELECT seq FROM transactions ${indexFor(filter)} WHERE ${join(conditions, ' AND ')}
-      ORDER BY date DESC, seq DESC LIMIT ${PAGE_SIZE + 1})
-    ORDER BY date DESC, seq DESC`,
+    sql`WHERE seq IN (${join(candidates, ' UNION ALL ')}) ${newest}`,
   );
   const entries = found.slice(0, PAGE_SIZE);
   return { entries, next: found.length > PAGE_SIZE ? (entries.at(-1)?.id ?? null) : null };
 }
 
-/** Walking the dates stops at the first full page. Only an account's few rows are quicker to find and sort. */
-function indexFor({ voided, accountId }: FeedFilter): Sql {
-  return raw(voided || accountId ? '' : 'INDEXED BY transactions_feed');
+/** The index ranges that hold the entries in date order, so that reading each one stops at a full page. */
+function walksFor({ accountId }: FeedFilter): { index: string; only: Sql[] }[] {
+  if (!accountId) return [{ index: 'transactions_feed', only: [] }];
+  return [
+    ...ENTRY_TYPES.map((type) => ({
+      index: 'transactions_account',
+      only: [sql`accountId = ${accountId} AND type = ${type}`],
+    })),
+    { index: 'transactions_received', only: [sql`toAccountId = ${accountId} AND type = 'transfer'`] },
+  ];
 }

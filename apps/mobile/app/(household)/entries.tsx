@@ -1,0 +1,1 @@
+export { FigureEntriesScreen as default } from '@/components/activity/FigureEntriesScreen';

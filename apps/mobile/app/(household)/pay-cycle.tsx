@@ -1,0 +1,1 @@
+export { PayCycleScreen as default } from '@/components/plan/PayCycleScreen';

@@ -1,0 +1,71 @@
+import { isRefund, signedEffect, type EntryRecord, type Id } from '@planner/core';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { IconDisc } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { useHousehold, type HouseholdView } from '@/hooks/household';
+import { dayText } from '@/locales/dates';
+import { t } from '@/locales/i18n';
+import { directionInk, signedText } from './amounts';
+import { categoryColor, CategoryDisc, categoryName } from './CategoryDisc';
+import { VersionBadge } from './VersionHistory';
+
+export function entryTitle(entry: EntryRecord, { categoryOf }: HouseholdView): string {
+  return entry.payee || categoryOf(entry.categoryId)?.name || t(`activity.type.${entry.type}`);
+}
+
+/** Its category and account, or the two accounts of a transfer. */
+export function entryPlace(entry: EntryRecord, { accountOf, categoryOf }: HouseholdView): string[] {
+  const nameOf = (id: Id | null): string => accountOf(id)?.name ?? t('common.deletedAccount');
+  if (entry.type === 'transfer')
+    return [t('activity.fromTo', { from: nameOf(entry.accountId), to: nameOf(entry.toAccountId) })];
+  const category = categoryOf(entry.categoryId);
+  const what = isRefund(entry, category)
+    ? t('activity.refundIn', { category: categoryName(category) })
+    : categoryName(category);
+  return [what, nameOf(entry.accountId)];
+}
+
+interface EntryLineProps {
+  entry: EntryRecord;
+  /** Signs a transfer as this account sees it. */
+  accountId?: Id;
+  /** Where no heading gives the day. */
+  withDate?: boolean;
+  trailing?: ReactNode;
+  /** Opens the entry by default. */
+  onPress?(): void;
+}
+
+export function EntryLine({ entry, accountId, withDate, trailing, onPress }: EntryLineProps): ReactElement {
+  const view = useHousehold();
+  const { money, today, partners, partnerName, categoryOf } = view;
+  const isTransfer = entry.type === 'transfer';
+  const effect = signedEffect(entry, accountId);
+  // Between the household's own accounts, money is neither in nor out.
+  const neutral = isTransfer && !accountId;
+  const title = entryTitle(entry, view);
+  return (
+    <ListRow
+      testID="entry"
+      title={title}
+      details={[
+        withDate && dayText(entry.date, today),
+        ...entryPlace(entry, view).filter((part) => part !== title),
+        partners.length > 1 && partnerName(entry.partner),
+      ]}
+      leading={
+        isTransfer ? (
+          <IconDisc name="exchange" color={categoryColor(null)} />
+        ) : (
+          <CategoryDisc category={categoryOf(entry.categoryId)} />
+        )
+      }
+      value={neutral ? money.show(entry.amount) : signedText(effect, money)}
+      valueInk={neutral ? 'body' : directionInk(effect)}
+      struck={entry.status !== 'active'}
+      trailing={entry.status === 'active' ? trailing : <VersionBadge status={entry.status} />}
+      onPress={onPress ?? (() => router.push({ pathname: '/entry', params: { id: entry.id } }))}
+    />
+  );
+}

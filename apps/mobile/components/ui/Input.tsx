@@ -1,0 +1,73 @@
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
+import { FONTS, RADIUS, TOUCH, usePalette, type Theme } from '@/constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface InputProps extends TextInputProps {
+  icon?: IconName;
+  prefix?: string;
+  invalid?: boolean;
+  large?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+/** The box of a text input, and of the buttons that look like one. */
+export function inputBox(theme: Theme, invalid = false): ViewStyle[] {
+  return [styles.box, { backgroundColor: theme.card, borderColor: invalid ? theme.tones.over.bar : theme.inputBorder }];
+}
+
+export function Input({ icon, prefix, invalid, large, onFocus, onBlur, ...props }: InputProps): ReactElement {
+  const theme = usePalette();
+  const [focused, setFocused] = useState(false);
+  const ring = invalid ? theme.tones.over.bar : theme.ink.link;
+  return (
+    <View style={[inputBox(theme, invalid), focused && { borderColor: ring, boxShadow: `0 0 0 1px ${ring}` }]}>
+      {icon && <Icon name={icon} />}
+      {prefix ? (
+        <Text variant={large ? 'title' : 'row'} ink="muted" aria-hidden>
+          {prefix}
+        </Text>
+      ) : null}
+      <TextInput
+        {...props}
+        aria-invalid={invalid}
+        placeholderTextColor={theme.ink.muted}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.text, { color: theme.ink.strong }, large && styles.large]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: TOUCH + 2,
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderRadius: RADIUS.card,
+  },
+  // The box shows the focus in place of the browser's outline.
+  text: {
+    flex: 1,
+    minWidth: 0,
+    width: 0,
+    minHeight: TOUCH,
+    paddingVertical: 10,
+    fontFamily: FONTS.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  large: { fontFamily: FONTS.bold, fontSize: 26 },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Ink } from '@/constants/theme';
+import { Card } from './Card';
+import { Row } from './Stacks';
+import { Figure, Text } from './Text';
+
+interface TileProps {
+  label: string;
+  value: string;
+  note?: string;
+  ink?: Ink;
+  /** Tinted, for the figure that the screen is about. */
+  lead?: boolean;
+  /** Takes a whole row, with a larger figure. */
+  wide?: boolean;
+  onPress?(): void;
+  testID?: string;
+}
+
+export function Tile({ label, value, note, ink, lead, wide, ...props }: TileProps): ReactElement {
+  const quiet = lead ? 'body' : 'muted';
+  return (
+    <Card {...props} tone={lead ? 'primary' : undefined} gap={2} style={wide ? styles.wide : styles.half}>
+      <Text variant="label" ink={quiet}>
+        {label}
+      </Text>
+      <Figure size={wide ? 32 : 22} ink={ink}>
+        {value}
+      </Figure>
+      {note ? (
+        <Text variant="caption" ink={quiet}>
+          {note}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
+
+/** Two tiles to a row. */
+export function Tiles({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Row wrap style={styles.grid}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  half: { flexGrow: 1, flexBasis: '40%', minWidth: 0, padding: 12 },
+  wide: { width: '100%' },
+});

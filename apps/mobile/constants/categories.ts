@@ -1,0 +1,43 @@
+import type { IconName } from '@/components/ui/Icon';
+
+export const CATEGORY_COLORS = {
+  blue: '#3B82F6',
+  sky: '#0EA5E9',
+  teal: '#14B8A6',
+  green: '#10B981',
+  lime: '#65A30D',
+  amber: '#F59E0B',
+  orange: '#F97316',
+  red: '#EF4444',
+  pink: '#EC4899',
+  purple: '#A855F7',
+  indigo: '#6366F1',
+  slate: '#64748B',
+};
+
+export const CATEGORY_ICONS = [
+  'tag',
+  'money',
+  'home',
+  'shopping-basket',
+  'cutlery',
+  'coffee',
+  'bolt',
+  'wifi',
+  'phone',
+  'car',
+  'bus',
+  'plane',
+  'medkit',
+  'heart',
+  'child',
+  'paw',
+  'gift',
+  'ticket',
+  'refresh',
+  'shopping-bag',
+  'graduation-cap',
+  'wrench',
+  'umbrella',
+  'briefcase',
+] as const satisfies IconName[];

@@ -1,0 +1,1 @@
+export { getItemAsync as readDeviceValue, setItemAsync as writeDeviceValue } from 'expo-secure-store';

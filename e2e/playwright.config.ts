@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumPath, PHONE } from './support/browser';
+
+const port = Number(process.env.PORT ?? 8091);
+
+export default defineConfig({
+  testDir: '.',
+  outputDir: `../test-results/${port}`,
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    baseURL: `http://localhost:${port}`,
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromiumPath() },
+  },
+  webServer: {
+    command: `npx serve "${process.env.WEB_BUILD ?? 'dist/web'}" --listen tcp://127.0.0.1:${port} --no-clipboard --no-request-logging`,
+    cwd: '..',
+    port,
+    env: { NO_UPDATE_CHECK: '1' },
+  },
+});
