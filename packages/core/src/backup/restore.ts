@@ -4,6 +4,7 @@ import { dropAll, schemaObjects } from '../db/catalog';
 import type { Scope } from '../db/scope';
 import { insertRecords, isSingleTable, type ListTable } from '../db/store';
 import { findHousehold, noteLockSetting } from '../household/household';
+import { countEntriesAnew } from '../limits/limits';
 import { sumMonthsAnew } from '../plan/sums';
 import { recurringRecord, TABLES, type RecordOf } from '../records/schemas';
 import { eachStoredChunk } from './export';
@@ -34,6 +35,7 @@ export async function replacePlan(scope: Scope, file: PlanFile, onProgress?: Pro
     await db.exec(definition);
     await count(Math.ceil(rows / upkeep.length));
   }
+  await countEntriesAnew(scope);
   await noteLockSetting(scope, locked);
 }
 

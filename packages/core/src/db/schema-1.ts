@@ -9,6 +9,7 @@ CREATE TRIGGER ${table}_changed AFTER UPDATE ON ${table} BEGIN ${tally('+', 'new
 const ENTRY_TRIGGERS = tallied(
   'transactions',
   (sign, row) => `
+  UPDATE counts SET activeEntries = activeEntries ${sign} (${row}.status = 'active');
   INSERT INTO spendingMonths
   SELECT category, month, partner, ${sign}spent, ${sign}received FROM categoryFlows WHERE seq = ${row}.seq
   ON CONFLICT DO UPDATE SET spent = spent + excluded.spent, received = received + excluded.received;
@@ -24,8 +25,8 @@ const ALLOCATION_TRIGGERS = tallied(
 );
 
 // Sums by calendar month, so that ten years of carry-over are 120 rows to add up. '' stands for no category.
-// Nothing deletes a transaction or an allocation but an import, which sums the months again.
-const MONTH_SUMS = `
+// Nothing deletes a transaction or an allocation but an import, which works all of these out again.
+const KEPT_SUMS = `
 CREATE VIEW categoryFlows AS
   SELECT seq, date, coalesce(categoryId, '') AS category, substr(date, 1, 7) AS month, partner,
     amount * (type = 'expense') AS spent, amount * (type = 'income') AS received
@@ -37,6 +38,8 @@ CREATE TABLE spendingMonths (
 CREATE TABLE leftOverMonths (
   category TEXT NOT NULL, month TEXT NOT NULL, amount INTEGER NOT NULL, PRIMARY KEY (category, month)
 ) WITHOUT ROWID;
+CREATE TABLE counts (activeEntries INTEGER NOT NULL);
+INSERT INTO counts VALUES (0);
 ${ENTRY_TRIGGERS}
 ${ALLOCATION_TRIGGERS}`;
 
@@ -100,7 +103,7 @@ CREATE TABLE milestones (
   awaitsCelebration INTEGER NOT NULL DEFAULT 0
 );
 
-${MONTH_SUMS}
+${KEPT_SUMS}
 
 CREATE UNIQUE INDEX accounts_id ON accounts (id);
 CREATE UNIQUE INDEX categories_id ON categories (id);

@@ -20,12 +20,15 @@ export function hasRoomFor(kind: Limited, usage: Usage, limits: Usage): boolean 
   return usage[kind] < limits[kind] && !exceededLimit(usage, limits);
 }
 
+/** For an import, which adds its rows without the triggers that keep this count. */
+export function countEntriesAnew({ db }: Scope): Promise<void> {
+  return db.exec(`UPDATE counts SET activeEntries = (SELECT count(*) FROM transactions WHERE status = 'active')`);
+}
+
 export async function currentUsage({ db }: Scope): Promise<Usage> {
-  // No transaction is ever deleted, so the last `seq` counts them all and only the few retired ones are visited.
   const [usage] = await db.all<Usage>(sql`SELECT
     (SELECT count(*) FROM accounts WHERE deletedAt IS NULL) AS accounts,
-    (SELECT coalesce(max(seq), 0) FROM transactions)
-      - (SELECT count(*) FROM transactions WHERE status <> 'active') AS transactions,
+    (SELECT activeEntries FROM counts) AS transactions,
     (SELECT count(*) FROM goals WHERE deletedAt IS NULL) AS goals,
     (SELECT count(*) FROM recurring WHERE deletedAt IS NULL) AS recurring`);
   return usage as Usage;

@@ -61,13 +61,14 @@ export async function spendingIn({ db }: Scope, span: DaySpan, onlyCategoryId?: 
     ...loose.map((days) => flows('categoryFlows', 'date', days)),
   ];
   const sums = await db.value<string>(sql`
-    SELECT json_group_array(json_object(
-      'categoryId', nullif(category, ''), 'partner', partner, 'spent', spent,
-      'refunded', iif(received > 0 AND (SELECT kind FROM categories WHERE id = category) = 'expense', received, 0)))
+    SELECT json_group_array(json_array(
+      nullif(category, ''), partner, spent,
+      iif(received > 0 AND (SELECT kind FROM categories WHERE id = category) = 'expense', received, 0)))
     FROM (
       SELECT category, partner, sum(spent) AS spent, sum(received) AS received
       FROM (${join(parts, ' UNION ALL ')}) GROUP BY category, partner)`);
-  return JSON.parse(sums) as SpendingSum[];
+  const rows = JSON.parse(sums) as [Id | null, Partner, Minor, Minor][];
+  return rows.map(([categoryId, partner, spent, refunded]) => ({ categoryId, partner, spent, refunded }));
 }
 
 function sumWithin(amount: string, source: string, category: string, by: string, range: string): string {
