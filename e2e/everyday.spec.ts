@@ -83,7 +83,7 @@ test.describe('on a new household with checking at 100', () => {
     await app.button(/^Category:/).press('Space');
     await page.getByRole('radio', { name: 'Health' }).press('Enter');
     await app.button('Save').press('Enter');
-    await expect(app.id('entry')).toContainText('HealthChecking · Partner B−$7.50');
+    await expect(app.id('entry')).toContainText('HealthChecking−$7.50Partner B');
   });
 
   test('a voided entry leaves the figures and is found through its chip', async ({ app, page }) => {

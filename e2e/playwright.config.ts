@@ -1,6 +1,8 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumPath, PHONE } from './support/browser';
 
+import { WEB_BUILD } from './support/server';
+
 const port = Number(process.env.PORT ?? 8091);
 
 export default defineConfig({
@@ -20,7 +22,7 @@ export default defineConfig({
     launchOptions: { executablePath: chromiumPath() },
   },
   webServer: {
-    command: `npx serve "${process.env.WEB_BUILD ?? 'dist/web'}" --listen tcp://127.0.0.1:${port} --no-clipboard --no-request-logging`,
+    command: `npx serve "${WEB_BUILD}" --listen tcp://127.0.0.1:${port} --no-clipboard --no-request-logging`,
     cwd: '..',
     port,
     env: { NO_UPDATE_CHECK: '1' },

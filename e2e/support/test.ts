@@ -6,11 +6,11 @@ export { expect };
 
 /** Every test also proves that the app threw nothing and asked no other host for anything. */
 export const test = base.extend<{ app: App }>({
-  app: async ({ page, baseURL = '' }, use) => {
+  app: async ({ page, baseURL }, use) => {
     const faults: string[] = [];
     page.on('pageerror', (error) => faults.push(error.message));
     page.context().on('request', (request) => {
-      if (/^(http|ws)/.test(request.url()) && !request.url().startsWith(baseURL)) faults.push(request.url());
+      if (/^(http|ws)/.test(request.url()) && !request.url().startsWith(baseURL ?? '')) faults.push(request.url());
     });
     await use(new App(page));
     expect(faults).toEqual([]);

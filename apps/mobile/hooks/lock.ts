@@ -4,12 +4,16 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { showFailure, showNotice } from '@/components/ui/toasts';
 import { t } from '@/locales/i18n';
+import { hideFromAppSwitcher } from '@/platform/app-switcher';
 import { authenticate, type Verdict } from '@/platform/authentication';
 import { saveDeviceSetting } from './device';
 import { useLockState } from './lock-state';
 import { useRuntime } from './runtime';
 
 export function useLockOnLeaving(): void {
+  const isOn = useLockState((lock) => lock.enabled);
+  useEffect(() => hideFromAppSwitcher(isOn), [isOn]);
+
   useEffect(() => {
     let leftAt: number | null = null;
     const listener = AppState.addEventListener('change', (state) => {

@@ -4,6 +4,9 @@ export async function claimStorage(): Promise<boolean> {
   return true;
 }
 
+/** Calls `onBack` in place of the browser's own Back. Returns the function that stops doing so. */
+export const catchBrowserBack: (onBack: () => void) => () => void = () => () => undefined;
+
 export function warnBeforeUnload(): () => void {
   return () => undefined;
 }

@@ -22,4 +22,15 @@ export function warnBeforeUnload(): () => void {
   return () => removeEventListener('beforeunload', warn);
 }
 
+/** The router follows the browser's Back without asking the screen, so it is stopped before it starts. */
+export function catchBrowserBack(onBack: () => void): () => void {
+  const hold = (event: NavigateEvent): void => {
+    if (event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable) return;
+    event.preventDefault();
+    onBack();
+  };
+  window.navigation?.addEventListener('navigate', hold);
+  return () => window.navigation?.removeEventListener('navigate', hold);
+}
+
 export const reloadPage: (() => void) | null = () => location.reload();

@@ -64,8 +64,8 @@ type Operation<Args extends unknown[], Result> = (scope: core.Scope, ...args: Ar
 
 const HOUSEHOLD = {
   name: 'Home',
-  partnerAName: 'Ana',
-  partnerBName: 'Ben',
+  partnerAName: 'Partner A',
+  partnerBName: 'Partner B',
   currency: 'USD',
   cycleType: 'monthly',
   anchorDate: '2026-01-01',
@@ -142,7 +142,7 @@ export class Fixture {
   }
 }
 
-/** By default: Ana and Ben, dollars, cycles from the 1st of each month, no categories, lifetime, 2026-03-10. */
+/** By default: two partners, dollars, cycles from the 1st of each month, no categories, lifetime, 2026-03-10. */
 export async function openFixture(options: FixtureOptions = {}): Promise<Fixture> {
   const { today = '2026-03-10', lifetime = true, household = {} } = options;
   const fixture = new Fixture();

@@ -1,4 +1,4 @@
-import { accountIsInUse, removeAccount, setAccountArchived, type BalancedAccount } from '@planner/core';
+import { accountIsInUse, isDebtKind, removeAccount, setAccountArchived, type BalancedAccount } from '@planner/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAddEntry } from '@/components/activity/add-entry';
@@ -55,8 +55,8 @@ export function AccountScreen(): ReactElement {
   if (!account) return <AbsentScreen title={t('common.account')} record={account} />;
 
   const { value, label = t('accounts.balance') } = balanceText(account.kind, account.balance, money);
-  const opened = t('accounts.opened', {
-    amount: money.show(account.openingBalance),
+  const opened = t(isDebtKind(account.kind) ? 'accounts.openedOwing' : 'accounts.opened', {
+    amount: balanceText(account.kind, account.openingBalance, money).value,
     date: dateText(account.openingDate),
   });
   const header = (

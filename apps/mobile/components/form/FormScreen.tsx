@@ -1,5 +1,5 @@
 import type { Scope } from '@planner/core';
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
@@ -9,18 +9,18 @@ import { Screen, type FrameProps } from '@/components/ui/Screen';
 import { useSubmit, type DraftForm } from '@/hooks/forms';
 import { goBack } from '@/hooks/navigation';
 import { t } from '@/locales/i18n';
-import { warnBeforeUnload } from '@/platform/window';
+import { catchBrowserBack, warnBeforeUnload } from '@/platform/window';
 
 /** Asks before typed changes are left behind. Returns the dialog to render, and the function that lifts the guard. */
-export function useLeaveGuard<Draft extends FieldValues>(
-  form: DraftForm<Draft>,
-): [dialog: ReactNode, release: () => void] {
+function useLeaveGuard<Draft extends FieldValues>(form: DraftForm<Draft>): [dialog: ReactNode, release: () => void] {
   const navigation = useNavigation();
   const [dialog, ask] = useQuestion();
   const { isDirty } = useFormState({ control: form.control });
+  const isFocused = useIsFocused();
   const released = useRef(false);
 
   useEffect(() => (isDirty ? warnBeforeUnload() : undefined), [isDirty]);
+  useEffect(() => (isDirty && isFocused ? catchBrowserBack(goBack) : undefined), [isDirty, isFocused]);
   usePreventRemove(isDirty, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (released.current) leave();

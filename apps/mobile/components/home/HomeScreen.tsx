@@ -39,13 +39,14 @@ export function HomeScreen(): ReactElement {
     >
       {!hasAccounts && <NoAccounts />}
       {figures ? <CycleHero figures={figures} /> : <Skeleton heights={[150]} />}
+      {figures && <ClosestCategories figures={figures} />}
       {hasAccounts &&
         (overview ? (
           <NetWorthTile overview={overview} onPress={() => router.navigate('/accounts')} />
         ) : (
           <Skeleton heights={[110]} />
         ))}
-      {figures && <ClosestCategories figures={figures} />}
+
       {hasAccounts && <HomeUpcoming />}
       <HomeGoals />
     </Screen>

@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     gap: 10,
     marginHorizontal: -8,
     paddingHorizontal: 8,
+    paddingVertical: 6,
     borderRadius: RADIUS.card,
   },
   name: { flexShrink: 1 },

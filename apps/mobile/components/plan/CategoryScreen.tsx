@@ -77,7 +77,7 @@ function CycleEntries({
         <ShortList
           atFirst={ROWS_AT_FIRST}
           rows={entries.map((entry) => (
-            <EntryLine key={entry.id} entry={entry} withDate />
+            <EntryLine key={entry.id} entry={entry} categoryId={line.id} withDate />
           ))}
         />
       ) : (

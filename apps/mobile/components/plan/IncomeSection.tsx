@@ -28,7 +28,9 @@ export function IncomeSection({ report, onPlan }: { report: CycleReport; onPlan(
   const { money } = useHousehold();
   const { entries, occurrences, received, expected, total } = report.income;
   const rows = [
-    ...entries.map((entry) => <EntryLine key={entry.id} entry={entry} withDate />),
+    ...entries.map((entry) => (
+      <EntryLine key={entry.id} entry={entry} categoryId={entry.categoryId ?? undefined} withDate />
+    )),
     ...occurrences.map((occurrence) => (
       <OccurrenceLine key={`${occurrence.item.id} ${occurrence.nominal}`} occurrence={occurrence} />
     )),

@@ -40,7 +40,8 @@ function ChangePreview({ draft }: { draft: CycleChangeDraft }): ReactElement | n
             testID="previewed-cycle"
             title={spanText(cycle, today)}
             details={[t('plan.cycle.days', { count: spanLength(cycle) }), cycle.short && t('plan.short')]}
-            trailing={<Text>{t('plan.amountPlanned', { amount: money.show(cycle.planned) })}</Text>}
+            value={money.show(cycle.planned)}
+            trailing={<Text variant="caption">{t('plan.planned')}</Text>}
           />
         ))}
       </RowsCard>

@@ -2,7 +2,7 @@ import { planDraft, setPlannedAmounts, sumOf, type Day, type PlanDraft, type Pla
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AmountField, isAmount } from '@/components/form/AmountField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { CategoryDisc } from '@/components/shared/CategoryDisc';
@@ -21,6 +21,9 @@ import { spanText } from '@/locales/dates';
 import { t } from '@/locales/i18n';
 import { CopySheet } from './CopySheet';
 import { unplannedIncome } from './IncomeSection';
+
+/** A longer amount gets a line of its own. */
+const DIGITS_BESIDE_NAME = 9;
 
 type WorksheetRow = PlanWorksheet['rows'][number];
 
@@ -43,14 +46,17 @@ function AmountRow({
   row: WorksheetRow;
 }): ReactElement {
   const { money } = useHousehold();
+  const isLong =
+    money.editable(Math.max(now.planned, last.planned)).length * useWindowDimensions().fontScale > DIGITS_BESIDE_NAME;
   return (
     <Column gap={2} testID="plan-row" style={{ padding: 12 }}>
-      <Row gap={10}>
+      <Row gap={10} wrap>
+        {' '}
         <CategoryDisc category={category} size={32} />
         <Text variant="row" numberOfLines={2} grow>
           {category.name}
         </Text>
-        <View style={{ width: '46%', maxWidth: 200 }}>
+        <View style={isLong ? { width: '100%' } : { width: '46%', maxWidth: 200 }}>
           <AmountField bare blankIsZero form={form} name={`amounts.${position}.amount`} label={category.name} />
         </View>
       </Row>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { IconDisc } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import { useHousehold, type HouseholdView } from '@/hooks/household';
 import { dayText } from '@/locales/dates';
 import { t } from '@/locales/i18n';
@@ -28,8 +29,9 @@ export function entryPlace(entry: EntryRecord, { accountOf, categoryOf }: Househ
 
 interface EntryLineProps {
   entry: EntryRecord;
-  /** Signs a transfer as this account sees it. */
+  /** The account or category that the list is about. It goes unnamed, and a transfer is signed as the account sees it. */
   accountId?: Id;
+  categoryId?: Id;
   /** Where no heading gives the day. */
   withDate?: boolean;
   trailing?: ReactNode;
@@ -37,22 +39,27 @@ interface EntryLineProps {
   onPress?(): void;
 }
 
-export function EntryLine({ entry, accountId, withDate, trailing, onPress }: EntryLineProps): ReactElement {
+export function EntryLine({ entry, accountId, categoryId, withDate, trailing, onPress }: EntryLineProps): ReactElement {
   const view = useHousehold();
-  const { money, today, partners, partnerName, categoryOf } = view;
+  const { money, today, partners, partnerName, accountOf, categoryOf } = view;
   const isTransfer = entry.type === 'transfer';
   const effect = signedEffect(entry, accountId);
   // Between the household's own accounts, money is neither in nor out.
   const neutral = isTransfer && !accountId;
   const title = entryTitle(entry, view);
+  const evident = [title, accountOf(accountId)?.name, categoryOf(categoryId)?.name];
+  const who = partners.length > 1 && (
+    <Text variant="caption" numberOfLines={1} style={{ maxWidth: 110 }}>
+      {partnerName(entry.partner)}
+    </Text>
+  );
   return (
     <ListRow
       testID="entry"
       title={title}
       details={[
         withDate && dayText(entry.date, today),
-        ...entryPlace(entry, view).filter((part) => part !== title),
-        partners.length > 1 && partnerName(entry.partner),
+        ...entryPlace(entry, view).filter((part) => !evident.includes(part)),
       ]}
       leading={
         isTransfer ? (
@@ -64,7 +71,7 @@ export function EntryLine({ entry, accountId, withDate, trailing, onPress }: Ent
       value={neutral ? money.show(entry.amount) : signedText(effect, money)}
       valueInk={neutral ? 'body' : directionInk(effect)}
       struck={entry.status !== 'active'}
-      trailing={entry.status === 'active' ? trailing : <VersionBadge status={entry.status} />}
+      trailing={entry.status === 'active' ? (trailing ?? who) : <VersionBadge status={entry.status} />}
       onPress={onPress ?? (() => router.push({ pathname: '/entry', params: { id: entry.id } }))}
     />
   );

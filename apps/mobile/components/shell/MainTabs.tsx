@@ -1,12 +1,16 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { ReadOnlyBanner } from '@/components/settings/UpgradeSheet';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { COLUMN_WIDTH, usePalette } from '@/constants/theme';
 import { t } from '@/locales/i18n';
+
+// It is off by default in the browser, where the keyboard would then reach the tabs underneath.
+if (Platform.OS === 'web') enableScreens();
 
 const TAB_ICONS = {
   index: 'home',

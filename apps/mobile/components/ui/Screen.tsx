@@ -1,4 +1,3 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import { ADD_CLEARANCE, AddButton, IconButton } from './Button';
 import { EmptyBox, Skeleton } from './Notice';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
+import { VirtualList, type VirtualListProps } from './VirtualList';
 
 export interface FrameProps {
   title: string;
@@ -107,7 +107,7 @@ export function AbsentScreen({ title, record }: { title: string; record: null | 
 }
 
 interface LongListProps<Item> extends Pick<
-  FlashListProps<Item>,
+  VirtualListProps<Item>,
   'data' | 'renderItem' | 'keyExtractor' | 'getItemType' | 'onEndReached' | 'testID'
 > {
   header?: ReactNode;
@@ -117,13 +117,12 @@ interface LongListProps<Item> extends Pick<
 /** Draws only the rows in view. It goes inside a `Frame`. */
 export function LongList<Item>({ header, footer, ...list }: LongListProps<Item>): ReactElement {
   return (
-    <FlashList
+    <VirtualList
       {...list}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+
       onEndReachedThreshold={1}
-      // A new row at the top should be seen, not scrolled past.
-      maintainVisibleContentPosition={{ disabled: true }}
+
       contentContainerStyle={LIST_CONTENT}
       ListHeaderComponent={header ? <Column style={styles.listHeader}>{header}</Column> : null}
       ListFooterComponent={footer ? <Column style={styles.listFooter}>{footer}</Column> : null}
@@ -136,7 +135,7 @@ const LIST_CONTENT = { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
-  header: { minHeight: 56, paddingLeft: GUTTER, paddingRight: 8 },
+  header: { minHeight: 56, paddingVertical: 6, paddingLeft: GUTTER, paddingRight: 8 },
   headerWithBack: { paddingLeft: 0 },
   pinned: { paddingHorizontal: GUTTER, paddingBottom: 6 },
   content: { padding: GUTTER, paddingTop: 4 },

@@ -27,6 +27,7 @@ export const accounts = {
   owner: 'Owner',
   openingHint: 'Entries from this day on count in the balance.',
   opened: 'Opened with {{amount}} on {{date}}',
+  openedOwing: 'Owed {{amount}} on {{date}}',
   archivedHint: 'Hidden from pickers. Its balance still counts in net worth.',
   archivedNotice: 'Archived. Its balance still counts in net worth.',
   noEntries: 'Nothing has been recorded on this account.',

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import * as core from '..';
 import { draft, openFixture, openHome, refusalOf } from '../../testing/fixture';
 
-const DETAILS = { name: 'Home', partnerAName: 'Ana', partnerBName: 'Ben', currency: 'USD' };
+const DETAILS = { name: 'Home', partnerAName: 'Partner A', partnerBName: 'Partner B', currency: 'USD' };
 type Home = Awaited<ReturnType<typeof openHome>>;
 
 describe('setting up', () => {

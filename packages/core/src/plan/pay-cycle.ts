@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import type * as z from 'zod';
 import { sumOf } from '../collections';
-import { plusDays, type Day } from '../dates/day';
+import { earlierDay, plusDays, type Day } from '../dates/day';
 import type { Scope } from '../db/scope';
 import { anyRow, saveSingle, selectRecords } from '../db/store';
 import type { Minor } from '../money/minor';
@@ -47,7 +47,11 @@ export interface CycleChangePreview {
 export async function previewCycleChange(scope: Scope, draft: CycleChangeDraft): Promise<CycleChangePreview> {
   const { payCycle, allTime } = await changedPayCycle(scope, draft);
   const cycles = [];
-  for (const cycle of cycleRun(payCycle, allTime ? scope.today : plusDays(draft.from, -1), PREVIEWED_CYCLES)) {
+  for (const cycle of cycleRun(
+    payCycle,
+    allTime ? earlierDay(scope.today, draft.from) : plusDays(draft.from, -1),
+    PREVIEWED_CYCLES,
+  )) {
     cycles.push({ ...cycle, planned: sumOf([...(await plannedIn(scope, cycle)).values()], (amount) => amount) });
   }
   return { allTime, cycles };

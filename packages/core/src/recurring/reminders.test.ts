@@ -70,3 +70,12 @@ test('they follow every change, an import and an erase', async () => {
     expect(await pending()).toEqual([]);
   }
 });
+
+test('a bill added inside its notice is announced the next morning, once', async () => {
+  const { app, add, pending } = await openPhone();
+  app.setToday('2026-03-12');
+  await add.item({ frequency: 'yearly', remindDaysBefore: 7 });
+  expect(await pending()).toEqual(['03-13: Rent 03-15']);
+  app.setToday('2026-03-13');
+  expect(await pending()).toEqual([]);
+});

@@ -1,7 +1,7 @@
 import { memoized } from '../collections';
-import { localInstant, plusDays, type Day } from '../dates/day';
+import { daysFrom, FIRST_DAY, localInstant, plusDays, type Day } from '../dates/day';
 import type { Scope } from '../db/scope';
-import { openOccurrences } from './occurrences';
+import { openOccurrences, type Occurrence } from './occurrences';
 
 /** On-device notifications. A notifier without permission schedules nothing and says nothing. */
 export interface Notifier {
@@ -24,6 +24,12 @@ const MORNING_HOUR = 9;
 /** iOS keeps at most 64 pending notifications. */
 const MOST_REMINDERS = 50;
 
+/** An item added inside its notice is announced the morning after. That date never moves, so it is announced once. */
+function noticeFor({ item, due }: Occurrence): number {
+  const mostPossible = Math.max(0, daysFrom(item.trackFrom ?? FIRST_DAY, due) - 1);
+  return Math.min(item.remindDaysBefore ?? DEFAULT_NOTICE_DAYS, mostPossible);
+}
+
 /** One for each open bill or subscription whose morning is still ahead, the nearest first. */
 export async function wantedReminders(scope: Scope): Promise<Reminder[]> {
   const morningOf = memoized((day: Day) => localInstant(day, MORNING_HOUR));
@@ -31,7 +37,7 @@ export async function wantedReminders(scope: Scope): Promise<Reminder[]> {
   return (await openOccurrences(scope, { start: scope.today }))
     .filter(({ item }) => item.kind !== 'income')
     .map((occurrence) => {
-      const daysAhead = occurrence.item.remindDaysBefore ?? DEFAULT_NOTICE_DAYS;
+      const daysAhead = noticeFor(occurrence);
       return { occurrence, daysAhead, date: morningOf(plusDays(occurrence.due, -daysAhead)) };
     })
     .filter(({ date }) => date.getTime() > now)
