@@ -43,7 +43,7 @@ async function inspect(): Promise<void> {
   if (!core.isDay(today)) throw new core.Refusal('badDate', { at: '--today' });
 
   core.checkFileSize((await stat(path)).size);
-  const file = await core.readPlanFile(await readFile(path, 'utf8'), today);
+  const file = await core.readPlanFile(core.planFileText(await readFile(path)), today);
   const planner = await core.openPlanner({
     driver: await memoryDriver(),
     clock: () => core.localInstant(today, 12),

@@ -1,3 +1,4 @@
+import { planFileText } from '@planner/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from './files';
 
@@ -5,7 +6,8 @@ const DOWNLOAD_GRACE_MS = 60_000;
 
 export async function pickFile(): Promise<PickedFile | null> {
   const [asset] = (await getDocumentAsync({ base64: false })).assets ?? [];
-  return asset?.file ?? null;
+  const file = asset?.file;
+  return file ? { size: file.size, text: async () => planFileText(await file.arrayBuffer()) } : null;
 }
 
 export async function handOverFile(name: string, parts: readonly string[]): Promise<void> {

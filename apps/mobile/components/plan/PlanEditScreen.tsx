@@ -51,7 +51,6 @@ function AmountRow({
   return (
     <Column gap={2} testID="plan-row" style={{ padding: 12 }}>
       <Row gap={10} wrap>
-        {' '}
         <CategoryDisc category={category} size={32} />
         <Text variant="row" numberOfLines={2} grow>
           {category.name}

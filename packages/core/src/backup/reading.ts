@@ -29,6 +29,15 @@ export function checkFileSize(bytes: number): void {
   if (bytes > LARGEST_FILE_MB * 1_000_000) throw new Refusal('fileTooLarge', { value: LARGEST_FILE_MB });
 }
 
+/** Bytes in another encoding are refused, since reading on would garble people's names. */
+export function planFileText(bytes: ArrayBuffer | Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch (error) {
+    throw new Refusal('notJson', { value: (error as Error).message });
+  }
+}
+
 function parseJson(text: string): unknown {
   try {
     // JSON.parse refuses a byte-order mark, which trimming takes off.

@@ -164,3 +164,8 @@ test.each(core.LIMITED)(
     expect(await refusal(holding(limit + 1))).toEqual({ problem: 'overLifetimeLimit', at: kind, value: limit });
   },
 );
+
+test('a file saved in another encoding is refused, not garbled', () => {
+  expect(core.planFileText(Buffer.from('\uFEFF"Café"'))).toBe('"Café"');
+  expect(() => core.planFileText(Buffer.from('"Café"', 'latin1'))).toThrow('notJson');
+});

@@ -30,11 +30,12 @@ export async function replacePlan(scope: Scope, file: PlanFile, onProgress?: Pro
       await count(chunk.length);
     }
   }
-  await sumMonthsAnew(scope);
+
   for (const { definition } of upkeep) {
     await db.exec(definition);
     await count(Math.ceil(rows / upkeep.length));
   }
+  await sumMonthsAnew(scope);
   await countEntriesAnew(scope);
   await noteLockSetting(scope, locked);
 }

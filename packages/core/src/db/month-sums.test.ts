@@ -54,9 +54,7 @@ test(
             expect(await app.read(spendingIn, within, categoryId)).toEqual(own);
             expect(core.sumOf(own, ({ refunded }) => refunded)).toBe(categoryId ? total('income', categoryId) : 0);
             for (const partner of core.PARTNERS)
-              expect(own.find((sum) => sum.partner === partner)?.spent ?? 0).toBe(
-                total('expense', categoryId, partner),
-              );
+              expect(own[0].spentBy[partner]).toBe(total('expense', categoryId, partner));
           }
           const planned = core.sumOf(allocations, (one) =>
             core.spanHolds(within, one.cycleStart) ? one.plannedAmount : 0,

@@ -10,10 +10,9 @@ const ENTRY_TRIGGERS = tallied(
   'transactions',
   (sign, row) => `
   UPDATE counts SET activeEntries = activeEntries ${sign} (${row}.status = 'active');
-  INSERT INTO spendingMonths
-  SELECT category, month, partner, ${sign}spent, ${sign}received FROM categoryFlows WHERE seq = ${row}.seq
-  ON CONFLICT DO UPDATE SET spent = spent + excluded.spent, received = received + excluded.received;
-  INSERT INTO leftOverMonths SELECT category, month, ${sign}(received - spent) FROM categoryFlows WHERE seq = ${row}.seq
+  INSERT INTO leftOverMonths
+  SELECT ${row}.categoryId, substr(${row}.date, 1, 7), ${sign}iif(${row}.type = 'income', 1, -1) * ${row}.amount
+  WHERE ${row}.status = 'active' AND ${row}.type <> 'transfer' AND ${row}.categoryId IS NOT NULL
   ON CONFLICT DO UPDATE SET amount = amount + excluded.amount;`,
 );
 
@@ -24,17 +23,9 @@ const ALLOCATION_TRIGGERS = tallied(
   ON CONFLICT DO UPDATE SET amount = amount + excluded.amount;`,
 );
 
-// Sums by calendar month, so that ten years of carry-over are 120 rows to add up. '' stands for no category.
+// Planned − spent + refunded by calendar month, so that ten years of carry-over are 120 rows to add up.
 // Nothing deletes a transaction or an allocation but an import, which works all of these out again.
 const KEPT_SUMS = `
-CREATE VIEW categoryFlows AS
-  SELECT seq, date, coalesce(categoryId, '') AS category, substr(date, 1, 7) AS month, partner,
-    amount * (type = 'expense') AS spent, amount * (type = 'income') AS received
-  FROM transactions WHERE status = 'active' AND type <> 'transfer';
-CREATE TABLE spendingMonths (
-  category TEXT NOT NULL, month TEXT NOT NULL, partner TEXT NOT NULL, spent INTEGER NOT NULL, received INTEGER NOT NULL,
-  PRIMARY KEY (category, month, partner)
-) WITHOUT ROWID;
 CREATE TABLE leftOverMonths (
   category TEXT NOT NULL, month TEXT NOT NULL, amount INTEGER NOT NULL, PRIMARY KEY (category, month)
 ) WITHOUT ROWID;
@@ -118,6 +109,7 @@ CREATE UNIQUE INDEX milestones_once ON milestones (goalId, percent);
 
 CREATE INDEX transactions_feed ON transactions (date, seq, searchText, categoryId) WHERE status = 'active';
 CREATE INDEX transactions_account ON transactions (accountId, type, date, amount) WHERE status = 'active';
+CREATE INDEX transactions_category ON transactions (categoryId, date, partner, type, amount) WHERE status = 'active';
 CREATE INDEX transactions_received ON transactions (toAccountId, date, amount)
   WHERE status = 'active' AND type = 'transfer';
 CREATE INDEX transactions_occurrence ON transactions (recurringId, occurrenceDate)

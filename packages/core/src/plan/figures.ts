@@ -10,8 +10,10 @@ import { cycleAfter, cycleBefore, cycleOn, positionIn, type Cycle, type CyclePos
 import { currentPayCycle } from './pay-cycle';
 import { leftOver, plannedIn, spendingIn, type SpendingSum } from './sums';
 
-const FIGURE_NAMES = ['planned', 'spent', 'refunded', 'carried', 'remaining', 'billsDue', 'afterBills'] as const;
-export type PlanFigures = Record<(typeof FIGURE_NAMES)[number], Minor>;
+/** The figures that are added up from records. The others follow from them. */
+const SUMMED = ['planned', 'spent', 'refunded', 'carried', 'billsDue'] as const;
+type Sums = Record<(typeof SUMMED)[number], Minor>;
+export type PlanFigures = Sums & Record<'remaining' | 'afterBills', Minor>;
 
 /** `unplanned` is spending with nothing set aside for it. */
 export type Standing = 'within' | 'near' | 'over' | 'unplanned';
@@ -58,25 +60,32 @@ function standingOf(available: Minor, used: Minor, planned: Minor): Standing {
   return available > 0 && used >= scaled(available, NEAR_PERCENT, 100, 'up') ? 'near' : 'within';
 }
 
-function gauged(figures: PlanFigures): Gauged {
-  const available = figures.planned + figures.carried;
-  const used = figures.spent - figures.refunded;
+function gauged({ planned, carried, spent, refunded, billsDue }: Sums): Gauged {
+  const available = planned + carried;
+  const used = spent - refunded;
+  const remaining = available - used;
   const shareOf = (amount: Minor): number =>
     available > 0 ? Math.min(1, Math.max(0, amount / available)) : Number(amount > available);
   const usedShare = shareOf(used);
   return {
-    ...figures,
+    planned,
+    spent,
+    refunded,
+    carried,
+    remaining,
+    billsDue,
+    afterBills: remaining - billsDue,
     available,
-    standing: standingOf(available, used, figures.planned),
+    standing: standingOf(available, used, planned),
     usedShare,
-    billsShare: shareOf(used + figures.billsDue) - usedShare,
+    billsShare: shareOf(used + billsDue) - usedShare,
   };
 }
 
 function byPartner(sums: readonly SpendingSum[]): PartnerSpending[] {
   return PARTNERS.map((partner) => ({
     partner,
-    spent: sumOf(sums, (sum) => (sum.partner === partner ? sum.spent : 0)),
+    spent: sumOf(sums, (sum) => sum.spentBy[partner]),
   })).filter(({ spent }) => spent > 0);
 }
 
@@ -112,23 +121,24 @@ export async function cycleFigures(scope: Scope, day: Day = scope.today): Promis
       const sums = spendingBy.get(id) ?? [];
       const [planned, carried] = [plannedBy.get(id) ?? 0, carriedBy.get(id) ?? 0];
       const [spent, refunded] = [sumOf(sums, (sum) => sum.spent), sumOf(sums, (sum) => sum.refunded)];
-      const remaining = planned + carried - spent + refunded;
-      const billsDue = sumOf(billsBy.get(id) ?? [], (bill) => bill.amount);
-      const figures = { planned, spent, refunded, carried, remaining, billsDue, afterBills: remaining - billsDue };
-      return { id, category, byPartner: byPartner(sums), ...gauged(figures) };
-    })
-    .filter((line) => FIGURE_NAMES.some((name) => line[name] !== 0));
 
-  const totals = Object.fromEntries(
-    FIGURE_NAMES.map((name) => [name, sumOf(lines, (line) => line[name])]),
-  ) as PlanFigures;
+      const billsDue = sumOf(billsBy.get(id) ?? [], (bill) => bill.amount);
+      return Object.assign(gauged({ planned, spent, refunded, carried, billsDue }), {
+        id,
+        category,
+        byPartner: byPartner(sums),
+      });
+    })
+    .filter((line) => SUMMED.some((name) => line[name] !== 0));
+
+  const totals = gauged(Object.fromEntries(SUMMED.map((name) => [name, sumOf(lines, (line) => line[name])])) as Sums);
   const position = positionIn(cycle, scope.today);
   return {
     ...position,
     cycle,
     previous: cycleBefore(payCycle, cycle),
     next: cycleAfter(payCycle, cycle),
-    totals: gauged(totals),
+    totals,
     perDay: position.daysLeft ? scaled(Math.max(0, totals.remaining), 1, position.daysLeft, 'down') : null,
     lines,
     byPartner: byPartner(spending),
@@ -137,7 +147,7 @@ export async function cycleFigures(scope: Scope, day: Day = scope.today): Promis
 }
 
 export function emptyLine(category: CategoryRecord | null): CategoryLine {
-  const zeros = Object.fromEntries(FIGURE_NAMES.map((name) => [name, 0])) as PlanFigures;
+  const zeros = Object.fromEntries(SUMMED.map((name) => [name, 0])) as Sums;
   return { id: category?.id ?? UNCATEGORIZED, category, byPartner: [], ...gauged(zeros) };
 }
 

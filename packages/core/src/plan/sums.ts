@@ -1,11 +1,12 @@
 // The sums that every figure of the plan is made from.
-import sql, { join, raw, type Sql } from 'sql-template-tag';
+import sql, { empty, raw } from 'sql-template-tag';
+import { sumOf } from '../collections';
 import { earlierDay, laterDay, monthAround, plusDays, type DaySpan } from '../dates/day';
 import { handedRows } from '../db/handed-rows';
 import type { Scope } from '../db/scope';
 import type { Minor } from '../money/minor';
 import type { Id } from '../records/fields';
-import type { Partner } from '../records/schemas';
+import { PARTNERS, type Partner } from '../records/schemas';
 
 /** By category id. */
 export async function plannedIn({ db }: Scope, { start, end }: DaySpan): Promise<Map<Id, Minor>> {
@@ -16,16 +17,17 @@ export async function plannedIn({ db }: Scope, { start, end }: DaySpan): Promise
   return new Map(rows.map((row) => [row.categoryId, row.planned]));
 }
 
+const ACTIVE_ENTRIES = `transactions INDEXED BY transactions_category WHERE status = 'active'`;
+const NET_INFLOW = `CASE type WHEN 'income' THEN amount WHEN 'expense' THEN -amount ELSE 0 END`;
+
 /** For an import, which adds its rows without the triggers that keep these sums. */
 export function sumMonthsAnew({ db }: Scope): Promise<void> {
   return db.exec(`
-    DELETE FROM spendingMonths; DELETE FROM leftOverMonths;
-    INSERT INTO spendingMonths
-    SELECT category, month, partner, sum(spent), sum(received) FROM categoryFlows GROUP BY month, category, partner;
-    INSERT INTO leftOverMonths SELECT category, month, sum(amount) FROM (
-      SELECT category, month, received - spent AS amount FROM spendingMonths
-      UNION ALL SELECT categoryId, substr(cycleStart, 1, 7), plannedAmount FROM allocations)
-    GROUP BY category, month`);
+    DELETE FROM leftOverMonths;
+    INSERT INTO leftOverMonths SELECT categoryId, substr(date, 1, 7) AS month, sum(amount) FROM (
+      SELECT categoryId, date, ${NET_INFLOW} AS amount FROM ${ACTIVE_ENTRIES} AND categoryId IS NOT NULL
+      UNION ALL SELECT categoryId, cycleStart, plannedAmount FROM allocations)
+    GROUP BY categoryId, month`);
 }
 
 type Range = [first: string, last: string];
@@ -43,47 +45,46 @@ function rangesOf({ start, end }: DaySpan): Record<'months' | 'before' | 'after'
 
 export interface SpendingSum {
   categoryId: Id | null;
-  partner: Partner;
   spent: Minor;
   refunded: Minor;
+  spentBy: Record<Partner, Minor>;
 }
 
-export async function spendingIn({ db }: Scope, span: DaySpan, onlyCategoryId?: Id | null): Promise<SpendingSum[]> {
-  const { months, before, after } = rangesOf(span);
-  const chosen =
-    onlyCategoryId === undefined ? sql`SELECT id FROM categories UNION ALL SELECT ''` : sql`${onlyCategoryId ?? ''}`;
-  const flows = (source: string, by: string, [first, last]: Range): Sql => sql`
-    SELECT category, partner, spent, received FROM ${raw(source)}
-    WHERE ${raw(by)} BETWEEN ${first} AND ${last} AND category IN (${chosen})`;
-  const loose = [before, after].filter(([first, last]) => first <= last);
-  const parts = [
-    flows('spendingMonths', 'month', months),
-    ...loose.map((days) => flows('categoryFlows', 'date', days)),
-  ];
+const SPENT_BY_PARTNER = raw(
+  PARTNERS.map((partner) => `sum(amount) FILTER (WHERE partner = '${partner}' AND type = 'expense')`).join(', '),
+);
+
+/** Every category, and no category, unless `onlyCategoryId` names one. Each is one range of an index, so nothing is sorted. */
+export async function spendingIn(
+  { db }: Scope,
+  { start, end }: DaySpan,
+  onlyCategoryId?: Id | null,
+): Promise<SpendingSum[]> {
   const sums = await db.value<string>(sql`
-    SELECT json_group_array(json_array(
-      nullif(category, ''), partner, spent,
-      iif(received > 0 AND (SELECT kind FROM categories WHERE id = category) = 'expense', received, 0)))
-    FROM (
-      SELECT category, partner, sum(spent) AS spent, sum(received) AS received
-      FROM (${join(parts, ' UNION ALL ')}) GROUP BY category, partner)`);
-  const rows = JSON.parse(sums) as [Id | null, Partner, Minor, Minor][];
-  return rows.map(([categoryId, partner, spent, refunded]) => ({ categoryId, partner, spent, refunded }));
+    SELECT json_group_array(json((
+      SELECT json_array(chosen, sum(amount) FILTER (WHERE type = 'income' AND kind = 'expense'), ${SPENT_BY_PARTNER})
+      FROM ${raw(ACTIVE_ENTRIES)} AND categoryId IS chosen AND date BETWEEN ${start} AND ${end})))
+    FROM (SELECT id AS chosen, kind FROM categories UNION ALL SELECT NULL, NULL)
+    ${onlyCategoryId === undefined ? empty : sql`WHERE chosen IS ${onlyCategoryId}`}`);
+  return (JSON.parse(sums) as [Id | null, ...(Minor | null)[]][]).map(([categoryId, refunded, ...spent]) => ({
+    categoryId,
+    spent: sumOf(spent, (amount) => amount ?? 0),
+    refunded: refunded ?? 0,
+    spentBy: Object.fromEntries(PARTNERS.map((partner, at) => [partner, spent[at] ?? 0])) as SpendingSum['spentBy'],
+  }));
 }
 
-function sumWithin(amount: string, source: string, category: string, by: string, range: string): string {
-  return `(
-    SELECT coalesce(sum(${amount}), 0) FROM ${source}
-    WHERE ${category} = span.id AND ${by} BETWEEN span.${range}First AND span.${range}Last)`;
+function sumWithin(amount: string, rows: string, by: string, range: string): string {
+  return `(SELECT coalesce(sum(${amount}), 0) FROM ${rows} AND ${by} BETWEEN span.${range}First AND span.${range}Last)`;
 }
 
 const SPAN_COLUMNS = ['id', 'monthsFirst', 'monthsLast', 'beforeFirst', 'beforeLast', 'afterFirst', 'afterLast'];
 const LEFT_OVER = raw(
   [
-    sumWithin('amount', 'leftOverMonths', 'category', 'month', 'months'),
+    sumWithin('amount', 'leftOverMonths WHERE category = span.id', 'month', 'months'),
     ...['before', 'after'].flatMap((days) => [
-      sumWithin('received - spent', 'categoryFlows', 'category', 'date', days),
-      sumWithin('plannedAmount', 'allocations', 'categoryId', 'cycleStart', days),
+      sumWithin(NET_INFLOW, `${ACTIVE_ENTRIES} AND categoryId = span.id`, 'date', days),
+      sumWithin('plannedAmount', 'allocations WHERE categoryId = span.id', 'cycleStart', days),
     ]),
   ].join(' + '),
 );
