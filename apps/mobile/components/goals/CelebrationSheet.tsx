@@ -1,4 +1,4 @@
-import { MILESTONE_PERCENTS, type Celebration, type Partner } from '@planner/core';
+import { type Celebration, type Partner } from '@planner/core';
 import { ImpactFeedbackStyle, impactAsync, NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
@@ -18,13 +18,13 @@ import { percentsText } from './wording';
 
 const FANFARES = {
   milestone: {
-    ringSize: 132,
+    ringSize: 120,
     burst: { pieces: 24, reach: 140, duration: 1500 },
     buzz: () => impactAsync(ImpactFeedbackStyle.Medium),
   },
   complete: {
-    ringSize: 184,
-    burst: { pieces: 72, reach: 220, duration: 2600 },
+    ringSize: 168,
+    burst: { pieces: 72, reach: 250, duration: 2600 },
     buzz: () => notificationAsync(NotificationFeedbackType.Success),
   },
 };
@@ -66,16 +66,14 @@ export function CelebrationSheet({
     <Sheet title={t(`goals.celebration.${occasion}`)} onClose={onClose}>
       <View style={styles.stage}>
         <Confetti {...burst} />
-        <Animated.View style={[styles.medal, growing]}>
-          {occasion === 'complete' && (
-            <View testID="trophy">
-              <Icon name="trophy" size={56} color={theme.tones.near.bar} />
-            </View>
-          )}
-          <GoalRing
-            size={ringSize}
-            standing={{ goal, percent: top.percent, reached: MILESTONE_PERCENTS.filter((mark) => mark <= top.percent) }}
-          />
+        <Animated.View style={growing}>
+          <GoalRing size={ringSize} standing={{ goal, percent: top.percent }}>
+            {occasion === 'complete' && (
+              <View testID="trophy">
+                <Icon name="trophy" size={52} color={theme.tones.near.bar} />
+              </View>
+            )}
+          </GoalRing>
         </Animated.View>
       </View>
       <Column gap={4} role="alert" style={styles.words}>
@@ -100,7 +98,6 @@ export function CelebrationSheet({
 }
 
 const styles = StyleSheet.create({
-  stage: { paddingVertical: 8 },
-  medal: { alignItems: 'center', gap: 4 },
+  stage: { alignItems: 'center', paddingVertical: 8 },
   words: { marginBottom: 8 },
 });

@@ -1,6 +1,6 @@
 import type { GoalStanding } from '@planner/core';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -20,8 +20,10 @@ export function GoalHero({ standing }: { standing: GoalStanding }): ReactElement
   const { goal, saved } = standing;
   return (
     <Card testID="goal-hero" style={styles.card}>
-      <Column gap={2} style={styles.centered}>
-        <GoalRing standing={standing} size={148} />
+      <View style={styles.centered}>
+        <GoalRing standing={standing} size={136} />
+      </View>
+      <Column gap={0}>
         <Figure size={32} center>
           {money.show(saved)}
         </Figure>

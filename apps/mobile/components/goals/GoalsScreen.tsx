@@ -76,7 +76,7 @@ export function GoalsScreen(): ReactElement {
         renderItem={({ item: cell }) =>
           'goal' in cell ? (
             <View style={styles.spaced}>
-              <StandingCard standing={cell} />
+              <StandingCard testID="goal" standing={cell} />
             </View>
           ) : (
             <Fold

@@ -30,7 +30,7 @@ export function HomeGoals(): ReactElement {
   );
   return (
     <Section testID="home-goals" title={t('goals.title')} aside={overview?.standings.length ? seeAll : null}>
-      {!overview && <Skeleton heights={[102]} />}
+      {!overview && <Skeleton heights={[94]} />}
       {overview && standings.length === 0 && (
         <EmptyBox
           text={t('goals.homeEmpty')}
@@ -38,7 +38,7 @@ export function HomeGoals(): ReactElement {
         />
       )}
       {standings.slice(0, MOST_SHOWN).map((standing) => (
-        <StandingCard key={standing.goal.id} standing={standing} />
+        <StandingCard testID="home-goal" key={standing.goal.id} standing={standing} />
       ))}
       {standings.length > MOST_SHOWN && (
         <Text variant="caption" center>

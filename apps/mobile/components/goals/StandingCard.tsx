@@ -11,14 +11,14 @@ import { GoalRing } from './GoalRing';
 import { openGoal } from './links';
 import { nextMarkText } from './wording';
 
-export function StandingCard({ standing }: { standing: GoalStanding }): ReactElement {
+export function StandingCard({ standing, testID }: { standing: GoalStanding; testID: string }): ReactElement {
   const { money } = useHousehold();
   const { goal, saved } = standing;
   return (
-    <Card testID="goal" onPress={() => openGoal(goal.id)} style={styles.card}>
-      <GoalRing standing={standing} size={76} />
+    <Card testID={testID} onPress={() => openGoal(goal.id)} style={styles.card}>
+      <GoalRing standing={standing} size={68} />
       <Column gap={2} grow>
-        <Text variant="heading" numberOfLines={2} style={styles.start}>
+        <Text variant="heading" numberOfLines={3} style={styles.start}>
           {goal.name}
         </Text>
         <Text style={styles.start}>

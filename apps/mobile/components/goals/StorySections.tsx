@@ -2,7 +2,7 @@
 import { laterDay, type GoalStory } from '@planner/core';
 import type { ReactElement } from 'react';
 import { shortfallInk } from '@/components/shared/amounts';
-import { Card, RowsCard, Section } from '@/components/ui/Card';
+import { Card, Divider, RowsCard, Section } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/Icon';
 import { LineChart } from '@/components/ui/LineChart';
 import { Fact, ListRow } from '@/components/ui/ListRow';
@@ -25,8 +25,9 @@ export function GoalTiming({ story: { goal, left, deadline, paceDate } }: StoryP
     <Section testID="goal-timing" title={t('goals.timing')}>
       <Card gap={10}>
         {goal.targetDate && <Fact label={t('goals.targetDate')} value={dateText(goal.targetDate)} />}
-        {paceDate && <Fact label={t('goals.pace')} value={dateText(paceDate)} />}
-        {deadline && <Notice tone={deadline.passed ? 'near' : 'primary'} text={deadlineText(deadline, left, money)} />}
+        {deadline && <Text ink={deadline.passed ? 'near' : 'primary'}>{deadlineText(deadline, left, money)}</Text>}
+        {goal.targetDate && paceDate && <Divider />}
+        {paceDate && <Text>{t('goals.pace', { date: dateText(paceDate) })}</Text>}
       </Card>
     </Section>
   );

@@ -10,7 +10,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 interface RingProps {
   /** Every share runs from 0 to 1, clockwise from the top. */
   share: number;
-  ticks: readonly { share: number; lit: boolean }[];
+  ticks: readonly number[];
   size: number;
   tone: Tone;
   /** What the ring shows, in words. */
@@ -19,14 +19,13 @@ interface RingProps {
   children: ReactNode;
 }
 
-/** Its ticks stand outside it and its ends are square, so that nothing hides the gap left at 99%. */
+/** It goes on a card. Its ends are square, since round ones would close the gap left at 99%. */
 export function Ring({ share, ticks, size, tone, spoken, children }: RingProps): ReactElement {
   const theme = usePalette();
-  const color = theme.tones[tone].bar;
+  const { bar, edge } = theme.tones[tone];
   const middle = size / 2;
-  const thickness = size * 0.09;
-  const tickLength = 2 + size * 0.025;
-  const radius = middle - tickLength - 3 - thickness / 2;
+  const thickness = size * 0.1;
+  const radius = middle - 1 - thickness / 2;
   const length = 2 * Math.PI * radius;
   const halfTurn = `a${radius} ${radius} 0 0 1 0`;
   const circle = `M${middle} ${middle - radius}${halfTurn} ${2 * radius}${halfTurn} ${-2 * radius}`;
@@ -40,35 +39,20 @@ export function Ring({ share, ticks, size, tone, spoken, children }: RingProps):
 
   return (
     <View accessible role="img" aria-label={spoken} style={{ width: size, height: size }}>
-      <Svg width={size} height={size}>
-        <Path
-          d={circle}
-          fill="none"
-          stroke={tone === 'neutral' ? theme.border : theme.tones[tone].edge}
-          strokeOpacity={0.7}
-          strokeWidth={thickness}
-        />
+      <Svg aria-hidden width={size} height={size}>
+        <Path d={circle} fill={theme.card} stroke={edge} strokeWidth={thickness} />
         <AnimatedPath
           testID="ring-arc"
           d={circle}
           fill="none"
-          stroke={color}
+          stroke={bar}
           strokeWidth={thickness}
           strokeDasharray={[length, length]}
           animatedProps={arc}
         />
-        {ticks.map((tick) => {
-          const [[x1, y1], [x2, y2]] = [point(tick.share, middle - tickLength), point(tick.share, middle - 1)];
-          return (
-            <Line
-              key={tick.share}
-              testID="ring-tick"
-              {...{ x1, y1, x2, y2 }}
-              stroke={tick.lit ? color : theme.tones.neutral.bar}
-              strokeWidth={tick.lit ? 2.5 : 1.5}
-              strokeLinecap="round"
-            />
-          );
+        {ticks.map((at) => {
+          const [[x1, y1], [x2, y2]] = [point(at, radius - thickness), point(at, middle)];
+          return <Line key={at} testID="ring-tick" {...{ x1, y1, x2, y2 }} stroke={theme.card} strokeWidth={2} />;
         })}
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.middle]}>{children}</View>
