@@ -1,11 +1,12 @@
 import { localDay, memoized, plusDays, type Day, type DaySpan } from '@planner/core';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
+import { firstWeekday } from '@/platform/week';
 import { t } from './i18n';
 
 export const DEVICE_LOCALE: string = getLocales()[0].languageTag;
 
 /** 0 is Sunday. */
-export const FIRST_WEEKDAY: number = (getCalendars()[0].firstWeekday ?? 1) - 1;
+export const FIRST_WEEKDAY: number = firstWeekday();
 
 function dayFormat(options: Intl.DateTimeFormatOptions): (day: Day) => string {
   // The plan's months are Gregorian whatever calendar the device shows, and its days belong to no time zone.

@@ -114,3 +114,18 @@ test('references are enforced again after an import, even one that failed', asyn
   await expect(app.loadSample('starter')).rejects.toThrow(DiskFailure);
   await expect(orphan()).rejects.toThrow('FOREIGN KEY');
 });
+
+test('a shared answer is worked out once, and again after a change, a failed change or midnight', async () => {
+  const { app, add } = await openHome();
+  let runs = 0;
+  const counted = async () => (runs += 1);
+  const ask = () => app.planner.read((scope) => scope.shared(counted));
+  expect([await ask(), await ask()]).toEqual([1, 1]);
+  await add.entry(100);
+  expect(await ask()).toBe(2);
+  const undone = app.planner.write(async (scope) => Promise.reject(new Error(`run ${await scope.shared(counted)}`)));
+  await expect(undone).rejects.toThrow('run 3');
+  expect(await ask()).toBe(4);
+  app.setToday(core.plusDays(app.today, 1));
+  expect(await ask()).toBe(5);
+});

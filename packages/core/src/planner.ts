@@ -1,6 +1,6 @@
 import { replacePlan } from './backup/restore';
 import type { PlanFile, Progress } from './backup/format';
-import { localDay } from './dates/day';
+import { localDay, type Day } from './dates/day';
 import { dropAll, schemaObjects } from './db/catalog';
 import { Database, type SqlDriver } from './db/database';
 import { applyMigrations, prepareDatabase } from './db/migrations';
@@ -34,16 +34,29 @@ export async function openPlanner({ driver, clock, newId, hasLifetime }: Planner
   const db = new Database(driver);
   await prepareDatabase(db);
   const enqueue = serialQueue();
+  const answers = new Map<Job<unknown>, { today: Day; answer: unknown }>();
 
-  const read: Planner['read'] = (query) =>
+  const scopeNow = (keepsAnswers: boolean): Scope => {
+    const instant = clock();
+    const today = localDay(instant);
+    const shared = async <Result>(query: Job<Result>): Promise<Result> => {
+      if (!keepsAnswers) return query(scope);
+      if (answers.get(query)?.today !== today) answers.set(query, { today, answer: await query(scope) });
+      return answers.get(query)?.answer as Result;
+    };
+    const scope = { db, today, now: instant.toISOString(), newId, shared };
+    return scope;
+  };
+  const transact = <Result>(change: Job<Result>, foreignKeys: boolean): Promise<Result> =>
     enqueue(() => {
-      const instant = clock();
-      return query({ db, today: localDay(instant), now: instant.toISOString(), newId });
+      answers.clear();
+      return db.atomically(() => change(scopeNow(false)), { foreignKeys });
     });
-  const housekeep: Planner['housekeep'] = (change) => read((scope) => db.atomically(() => change(scope)));
+
+  const read: Planner['read'] = (query) => enqueue(() => query(scopeNow(true)));
+  const housekeep: Planner['housekeep'] = (change) => transact(change, true);
   // Whole tables go at once here. A file's references were checked when it was read.
-  const wholesale = (change: Job<void>): Promise<void> =>
-    read((scope) => db.atomically(() => change(scope), { foreignKeys: false }));
+  const wholesale = (change: Job<void>): Promise<void> => transact(change, false);
 
   return {
     read,

@@ -47,7 +47,7 @@ export function HomeScreen(): ReactElement {
           <Skeleton heights={[110]} />
         ))}
 
-      {hasAccounts && <HomeUpcoming />}
+      <HomeUpcoming />
       <HomeGoals />
     </Screen>
   );

@@ -47,7 +47,7 @@ export function Donut({ slices, selectedId, onSelect, spoken, children }: DonutP
 
   return (
     <View testID="donut" accessible role="img" aria-label={spoken} style={styles.donut}>
-      <Svg width={SIZE} height={SIZE} style={styles.fromTop}>
+      <Svg aria-hidden width={SIZE} height={SIZE} style={styles.fromTop}>
         {arcs.length === 0 && <Circle {...ring} stroke={theme.border} strokeWidth={THICKNESS} />}
         {arcs.map(({ id, color, from, share }) => (
           <Circle

@@ -48,7 +48,7 @@ export function LineChart({ points, span, today, guide, marked, spoken }: LineCh
     <Column gap={4} accessible role="img" aria-label={spoken}>
       <View style={{ height: HEIGHT }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
         {width > 0 && points[0] && (
-          <Svg width={width} height={HEIGHT}>
+          <Svg aria-hidden width={width} height={HEIGHT}>
             <Path d={`${line}V${y(0)}H${x(points[0].date)}Z`} fill={color} fillOpacity={0.1} />
             <Line x1={0} x2={width} y1={guideY} y2={guideY} stroke={theme.ink.muted} strokeDasharray="5 4" />
             <Path d={line} fill="none" stroke={color} strokeWidth={2} strokeLinejoin="round" />

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, GUTTER, RADIUS, usePalette } from '@/constants/theme';
 import { t } from '@/locales/i18n';
@@ -16,6 +16,8 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** A browser scrolls the library's hidden overflow to show a focused button, which pushes a rising sheet too far. */
+const CLIPS_ITSELF = Platform.OS === 'web';
 const OPENING = { duration: 180 };
 
 function Ground({ style }: BottomSheetBackgroundProps): ReactElement {
@@ -31,9 +33,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay title={title} onClose={() => onClose?.()}>
-      <View style={styles.column}>
+      <View style={[styles.column, CLIPS_ITSELF && { overflow: 'clip' as 'hidden' }]}>
         <BottomSheet
           topInset={top + 24}
+          detached={CLIPS_ITSELF}
           animationConfigs={OPENING}
           enablePanDownToClose={onClose !== undefined}
           enableContentPanningGesture={false}

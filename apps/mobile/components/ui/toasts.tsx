@@ -41,6 +41,7 @@ export function ToastHost(): ReactElement {
 
 const styles = StyleSheet.create({
   toast: {
+    pointerEvents: 'none',
     width: '92%',
     maxWidth: COLUMN_WIDTH - 2 * GUTTER,
     borderRadius: RADIUS.card,

@@ -14,15 +14,17 @@ import { lowestText, occurrenceId } from './wording';
 function BelowZero({ belowZero: [deepest, ...others] }: Pick<UpcomingGlance, 'belowZero'>): ReactElement | null {
   const view = useHousehold();
   if (!deepest) return null;
-  const sentences: string[] = [
-    t('upcoming.home.belowZero', { account: deepest.account.name, lowest: lowestText(deepest.lowest, view) }),
+  // In the middle of a line, an amount could be parted from its minus.
+  const lines: string[] = [
+    t('upcoming.home.belowZero', { account: deepest.account.name }),
+    lowestText(deepest.lowest, view),
   ];
-  if (others.length > 0) sentences.push(t('upcoming.home.others', { count: others.length }));
+  if (others.length > 0) lines.push(t('upcoming.home.others', { count: others.length }));
   return (
     <Notice
       testID="below-zero"
       tone="near"
-      text={sentences.join(' ')}
+      text={lines.join('\n')}
       onPress={() => router.push('/recurring-projection')}
     />
   );

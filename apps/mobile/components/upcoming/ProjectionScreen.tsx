@@ -43,7 +43,7 @@ function AccountChart({ projection: { account, points, lowest } }: { projection:
         points={points.map(({ date, balance }) => ({ date, amount: balance }))}
         span={span}
         today={today}
-        guide={{ amount: 0, label: money.show(0) }}
+        guide={{ amount: 0, label: t('upcoming.projection.zero') }}
         marked={{ date: lowest.date, amount: lowest.balance, tone: isBelowZero ? 'over' : 'primary' }}
         spoken={t('upcoming.projection.spoken', {
           account: account.name,

@@ -1,13 +1,13 @@
 import { GLANCE_DAYS, type Id, type UpcomingReview } from '@planner/core';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { signedText } from '@/components/shared/amounts';
-import { RowsCard } from '@/components/ui/Card';
-import { IconDisc } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { shortfallInk, signedText } from '@/components/shared/amounts';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Skeleton } from '@/components/ui/Notice';
+import { Row } from '@/components/ui/Stacks';
+import { Text } from '@/components/ui/Text';
 import { Tile, Tiles } from '@/components/ui/Tile';
-import { usePalette } from '@/constants/theme';
 import { useHousehold } from '@/hooks/household';
 import { useProjections } from '@/hooks/upcoming';
 import { countText, dayText } from '@/locales/dates';
@@ -17,21 +17,31 @@ import { lowestText } from './wording';
 /** The way in to the charts: the chosen account's lowest point, or else the first one's. */
 function LowestLine({ accountId }: { accountId?: Id }): ReactElement | null {
   const view = useHousehold();
-  const { tones } = usePalette();
   const projections = useProjections(GLANCE_DAYS);
-  if (!projections) return <Skeleton heights={[62]} />;
+  if (!projections) return <Skeleton heights={[86]} />;
   const shown = projections.find(({ account }) => !accountId || account.id === accountId);
   if (!shown) return null;
   return (
-    <RowsCard>
-      <ListRow
-        testID="lowest"
-        title={lowestText(shown.lowest, view)}
-        details={[shown.account.name, t('upcoming.projection.within', { count: GLANCE_DAYS })]}
-        leading={<IconDisc name="line-chart" color={tones[shown.lowest.balance < 0 ? 'over' : 'primary'].bar} />}
-        onPress={() => router.push({ pathname: '/recurring-projection', params: accountId ? { accountId } : {} })}
-      />
-    </RowsCard>
+    <Card
+      testID="lowest"
+      gap={2}
+      style={{ padding: 12 }}
+      onPress={() => router.push({ pathname: '/recurring-projection', params: accountId ? { accountId } : {} })}
+    >
+      <Row>
+        <Text variant="label" grow>
+          {t('upcoming.projection.title')}
+        </Text>
+        <Icon name="line-chart" size={14} ink="link" />
+        <Icon name="angle-right" ink="link" />
+      </Row>
+      <Text variant="heading" ink={shortfallInk(shown.lowest.balance)}>
+        {lowestText(shown.lowest, view)}
+      </Text>
+      <Text variant="caption">
+        {t('upcoming.projection.within', { account: shown.account.name, count: GLANCE_DAYS })}
+      </Text>
+    </Card>
   );
 }
 

@@ -28,7 +28,7 @@ function StateDot({ tone, state, testID }: { tone: Tone; state: OccurrenceState;
   const look = {
     upcoming: { backgroundColor: color },
     untracked: { backgroundColor: color, opacity: 0.4 },
-    recorded: { borderColor: color, borderWidth: 1.5 },
+    recorded: { borderColor: color, borderWidth: 2 },
     skipped: { backgroundColor: color, height: 2 },
     overdue: { backgroundColor: tones.over.bar, borderRadius: 0, transform: [{ rotate: '45deg' }, { scale: 0.9 }] },
   }[state];
@@ -111,6 +111,6 @@ export function MarksKey(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  dot: { width: 7, height: 7, borderRadius: RADIUS.pill },
+  dot: { width: 8, height: 8, borderRadius: RADIUS.pill },
   key: { justifyContent: 'center', rowGap: 2 },
 });

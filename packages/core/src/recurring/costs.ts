@@ -7,7 +7,7 @@ import { scaled, type Minor } from '../money/minor';
 import type { Id } from '../records/fields';
 import { PARTNERS, RECURRING_KINDS, type Partner, type RecurringRecord } from '../records/schemas';
 import type { SettledOccurrence } from './links';
-import { horizonOf, isOpen, liveItems, occurrencesIn, openOccurrences, type Occurrence } from './occurrences';
+import { horizonOf, isOpen, liveItems, occurrencesIn, everyOpenOccurrence, type Occurrence } from './occurrences';
 import { priceOn, timesPerYear } from './series';
 
 export interface Equivalents {
@@ -62,7 +62,8 @@ function summarize(item: RecurringRecord, next: Occurrence | undefined, today: D
 
 export async function itemsOverview(scope: Scope): Promise<ItemsOverview> {
   const items = await liveItems(scope);
-  const ahead = groupedBy(await openOccurrences(scope, { start: scope.today }, items), ({ item }) => item.id);
+  const upcoming = (await everyOpenOccurrence(scope)).filter(({ state }) => state === 'upcoming');
+  const ahead = groupedBy(upcoming, ({ item }) => item.id);
   const summaries = items
     .map((item) => summarize(item, ahead.get(item.id)?.[0], scope.today))
     .sort((a, b) => compareDays(a.nextDue ?? LAST_DAY, b.nextDue ?? LAST_DAY));

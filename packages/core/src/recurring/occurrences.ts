@@ -148,13 +148,9 @@ export async function occurrencesIn(
 }
 
 /** Open occurrences due in the span, soonest first. With no start, every overdue one is included. */
-export async function openOccurrences(
-  scope: Scope,
-  span: Partial<DaySpan> = {},
-  items?: readonly RecurringRecord[],
-): Promise<Occurrence[]> {
+export async function openOccurrences(scope: Scope, span: Partial<DaySpan> = {}): Promise<Occurrence[]> {
   const end = earlierDay(span.end ?? horizonOf(scope.today), horizonOf(scope.today));
-  const searches = (items ?? (await liveItems(scope)))
+  const searches = (await liveItems(scope))
     .filter((item) => item.active)
     .map((item) => searchFor(item, { start: laterDay(span.start ?? FIRST_DAY, item.trackFrom ?? FIRST_DAY), end }))
     .filter(({ nominals }) => nominals.length > 0);
@@ -166,6 +162,11 @@ export async function openOccurrences(
       .filter((occurrence) => isOpen(occurrence) && spanHolds(due, occurrence.due)),
   );
   return inDueOrder(found);
+}
+
+/** All of them, overdue ones first. Finding those takes every item's whole history, so the answer is shared. */
+export function everyOpenOccurrence(scope: Scope): Promise<readonly Occurrence[]> {
+  return scope.shared(openOccurrences);
 }
 
 /** The two fields by which a transaction records an occurrence. */

@@ -6,7 +6,7 @@ import type { Minor } from '../money/minor';
 import { cycleOn } from '../plan/cycles';
 import { currentPayCycle } from '../plan/pay-cycle';
 import type { AccountRecord } from '../records/schemas';
-import { movementOf, openOccurrences, type Occurrence } from './occurrences';
+import { movementOf, everyOpenOccurrence, type Occurrence } from './occurrences';
 
 export type ProjectionReach = 'cycle' | 30 | 90;
 
@@ -23,7 +23,7 @@ export interface AccountProjection {
   lowest: BalancePoint;
 }
 
-async function project(scope: Scope, end: Day, open: readonly Occurrence[]): Promise<AccountProjection[]> {
+async function project(scope: Scope, end: Day): Promise<AccountProjection[]> {
   const { db, today } = scope;
   const days = daysOf({ start: today, end });
   const accounts = await balancedAccounts(scope, sql`AND kind IN ('checking', 'savings')`, today);
@@ -41,7 +41,8 @@ async function project(scope: Scope, end: Day, open: readonly Occurrence[]): Pro
     SELECT type, amount, accountId, toAccountId, date FROM transactions
     WHERE status = 'active' AND date > ${today} AND date <= ${end}`);
   for (const entry of later) post(entry, entry.date, true);
-  for (const occurrence of open) if (occurrence.due <= end) post(movementOf(occurrence), occurrence.due, false);
+  for (const occurrence of await everyOpenOccurrence(scope))
+    if (occurrence.due <= end) post(movementOf(occurrence), occurrence.due, false);
 
   return [...ledgers.values()].map(({ account: { balance: opening, ...account }, changes }) => {
     let balance = opening;
@@ -53,7 +54,7 @@ async function project(scope: Scope, end: Day, open: readonly Occurrence[]): Pro
 /** Each checking and savings account's balance, counting only entries and listed items. Overdue items count today. */
 export async function projectBalances(scope: Scope, reach: ProjectionReach): Promise<AccountProjection[]> {
   const end = reach === 'cycle' ? cycleOn(await currentPayCycle(scope), scope.today).end : plusDays(scope.today, reach);
-  return project(scope, end, await openOccurrences(scope, { end }));
+  return project(scope, end);
 }
 
 export interface UpcomingGlance {
@@ -72,13 +73,13 @@ const GLANCE_ROWS = 5;
 /** What Home shows of the review. */
 export async function upcomingGlance(scope: Scope): Promise<UpcomingGlance> {
   const end = plusDays(scope.today, GLANCE_DAYS);
-  const soon = await openOccurrences(scope, { end });
-  const beyond = soon.length < GLANCE_ROWS ? await openOccurrences(scope, { start: plusDays(end, 1) }) : [];
+  const open = await everyOpenOccurrence(scope);
+  const soon = open.filter(({ due }) => due <= end);
   return {
-    next: [...soon, ...beyond].slice(0, GLANCE_ROWS),
+    next: open.slice(0, GLANCE_ROWS),
     overdueCount: soon.filter(({ state }) => state === 'overdue').length,
     soon,
-    belowZero: (await project(scope, end, soon))
+    belowZero: (await project(scope, end))
       .filter(({ lowest }) => lowest.balance < 0)
       .map(({ account, lowest }) => ({ account, lowest }))
       .sort((a, b) => a.lowest.balance - b.lowest.balance),

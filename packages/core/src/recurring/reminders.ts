@@ -1,7 +1,7 @@
 import { memoized } from '../collections';
 import { daysFrom, FIRST_DAY, localInstant, plusDays, type Day } from '../dates/day';
 import type { Scope } from '../db/scope';
-import { openOccurrences, type Occurrence } from './occurrences';
+import { everyOpenOccurrence, type Occurrence } from './occurrences';
 
 /** On-device notifications. A notifier without permission schedules nothing and says nothing. */
 export interface Notifier {
@@ -34,8 +34,8 @@ function noticeFor({ item, due }: Occurrence): number {
 export async function wantedReminders(scope: Scope): Promise<Reminder[]> {
   const morningOf = memoized((day: Day) => localInstant(day, MORNING_HOUR));
   const now = Date.parse(scope.now);
-  return (await openOccurrences(scope, { start: scope.today }))
-    .filter(({ item }) => item.kind !== 'income')
+  return (await everyOpenOccurrence(scope))
+    .filter(({ item, state }) => state === 'upcoming' && item.kind !== 'income')
     .map((occurrence) => {
       const daysAhead = noticeFor(occurrence);
       return { occurrence, daysAhead, date: morningOf(plusDays(occurrence.due, -daysAhead)) };

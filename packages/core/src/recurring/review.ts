@@ -13,7 +13,7 @@ import {
   isScheduled,
   movementOf,
   occurrencesIn,
-  openOccurrences,
+  everyOpenOccurrence,
   type Occurrence,
 } from './occurrences';
 
@@ -68,7 +68,7 @@ function matches({ item }: Occurrence, { kind, partner, accountId }: ReviewFilte
 export async function upcomingReview(scope: Scope, filter: ReviewFilter = {}): Promise<UpcomingReview> {
   const { today } = scope;
   const payCycle = await currentPayCycle(scope);
-  const open = await openOccurrences(scope);
+  const open = await everyOpenOccurrence(scope);
   const income = open.find((occurrence) => isExpectedIncome(occurrence) && occurrence.due > today);
   const payday = income?.due ?? cycleAfter(payCycle, cycleOn(payCycle, today)).start;
 
