@@ -1,5 +1,5 @@
 import { isDay, type Day } from '@planner/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useRoute } from 'expo-router';
 
 /** After a reload or a deep link there is nothing to go back to. */
 export function goBack(): void {
@@ -9,7 +9,8 @@ export function goBack(): void {
 
 /** The route's query. Anything may be missing, since an address can be typed. */
 export function useRouteQuery<Name extends string>(): Partial<Record<Name, string>> {
-  const entries = Object.entries(useLocalSearchParams()).filter(
+  // useLocalSearchParams would decode a second time, and so change an id that holds a percent sign.
+  const entries = Object.entries(useRoute().params ?? {}).filter(
     ([, value]) => typeof value === 'string' && value !== '',
   );
   return Object.fromEntries(entries) as Partial<Record<Name, string>>;

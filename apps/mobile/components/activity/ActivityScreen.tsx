@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { accountOption, categoryOption, partnerOptions } from '@/components/form/RecordFields';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipStrip, FilterChip } from '@/components/ui/Chip';
-import { Input } from '@/components/ui/Input';
+import { SearchInput } from '@/components/ui/Input';
 import { EmptyBox } from '@/components/ui/Notice';
 import { Frame } from '@/components/ui/Screen';
 import { clearActivityFilter, useActivityFilter } from '@/hooks/activity';
@@ -27,16 +27,10 @@ function ActivityFilters(): ReactElement {
   const types = ENTRY_TYPES.map((value) => ({ value, label: t(`activity.type.${value}`) }));
   return (
     <>
-      <Input
-        icon="search"
-        aria-label={t('common.search')}
+      <SearchInput
         placeholder={t('activity.searchHint')}
         value={filter.text ?? ''}
         onChangeText={(text) => narrow({ text })}
-        autoCorrect={false}
-        autoCapitalize="none"
-        enterKeyHint="search"
-        clearButtonMode="while-editing"
       />
       <ChipStrip>
         <FilterChip

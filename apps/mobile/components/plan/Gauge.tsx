@@ -19,6 +19,7 @@ export function GaugeBar({ figures, position }: { figures: Gauged; position: Cyc
     <Bar
       share={figures.usedShare}
       paleShare={figures.billsShare}
+      paleTone={figures.afterBills < 0 ? 'over' : undefined}
       markAt={markAt}
       tone={STANDING_TONES[figures.standing]}
     />

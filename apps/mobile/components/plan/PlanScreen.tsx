@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Skeleton } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
+import { Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
 import { Tile, Tiles } from '@/components/ui/Tile';
 import { useHousehold } from '@/hooks/household';
@@ -94,7 +95,7 @@ export function PlanScreen(): ReactElement {
   const day = report?.timing === 'current' ? undefined : report?.cycle.start;
   const goTo = (other: Day | undefined): void => router.setParams({ day: other });
   const actions = (
-    <>
+    <Row>
       {day && (
         <Button
           look="link"
@@ -105,7 +106,7 @@ export function PlanScreen(): ReactElement {
         />
       )}
       <Button look="link" icon="pencil" label={t('plan.edit')} onPress={() => openPlanEditor(day)} />
-    </>
+    </Row>
   );
   return (
     <Screen

@@ -6,10 +6,12 @@ import { useFonts } from 'expo-font';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ICON_FONT } from '@/components/ui/Icon';
 import { usePalette } from '@/constants/theme';
 import { RuntimeContext, startRuntime, type Runtime } from '@/hooks/runtime';
+import { i18n } from '@/locales/i18n';
 import { LockGate } from './LockGate';
 import { ScreenStack } from './ScreenStack';
 import { OtherTabScreen, TroubleScreen } from './TroubleScreen';
@@ -35,6 +37,8 @@ function Started({ start, retry }: { start: Start; retry(): void }): ReactElemen
 export function AppRoot(): ReactElement {
   const [fontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...ICON_FONT });
   const [start, setStart] = useState<Start | null>(null);
+  // Screens call `t` directly, so a change of language draws them all anew.
+  const { language } = useTranslation(undefined, { i18n }).i18n;
   const ready = start !== null && (fontsLoaded || fontError !== null);
 
   useEffect(() => {
@@ -51,7 +55,7 @@ export function AppRoot(): ReactElement {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: usePalette().page }}>
       <StatusBar style="auto" />
-      {ready && <Started start={start} retry={() => setStart(null)} />}
+      {ready && <Started key={language} start={start} retry={() => setStart(null)} />}
     </GestureHandlerRootView>
   );
 }

@@ -15,13 +15,21 @@ interface BarProps {
   share: number;
   /** A paler stretch that follows the filled one. */
   paleShare?: number;
+  paleTone?: Tone;
   markAt?: number;
   tone?: Tone;
   /** Without one, the bar is decoration beside figures that say the same. */
   label?: string;
 }
 
-export function Bar({ share, paleShare = 0, markAt, tone = 'primary', label }: BarProps): ReactElement {
+export function Bar({
+  share,
+  paleShare = 0,
+  markAt,
+  tone = 'primary',
+  paleTone = tone,
+  label,
+}: BarProps): ReactElement {
   const theme = usePalette();
   const backgroundColor = theme.tones[tone].bar;
   const filled = useEased(share);
@@ -40,7 +48,10 @@ export function Bar({ share, paleShare = 0, markAt, tone = 'primary', label }: B
       <View style={[styles.track, { backgroundColor: theme.border }]}>
         <Animated.View style={[{ backgroundColor }, fill]} />
         {paleShare > 0 && (
-          <View testID="bar-pale" style={{ backgroundColor, opacity: 0.35, width: `${paleShare * 100}%` }} />
+          <View
+            testID="bar-pale"
+            style={{ backgroundColor: theme.tones[paleTone].bar, opacity: 0.35, width: `${paleShare * 100}%` }}
+          />
         )}
       </View>
       {markAt !== undefined && (

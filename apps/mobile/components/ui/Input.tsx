@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
 import { FONTS, RADIUS, TOUCH, usePalette, type Theme } from '@/constants/theme';
+import { t } from '@/locales/i18n';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -44,6 +45,22 @@ export function Input({ icon, prefix, invalid, large, onFocus, onBlur, ...props 
         style={[styles.text, { color: theme.ink.strong }, large && styles.large]}
       />
     </View>
+  );
+}
+
+export function SearchInput(props: InputProps): ReactElement {
+  const label = t('common.search');
+  return (
+    <Input
+      icon="search"
+      aria-label={label}
+      placeholder={label}
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      clearButtonMode="while-editing"
+      {...props}
+    />
   );
 }
 

@@ -3,7 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/locales/i18n';
 import { Icon } from './Icon';
-import { Input } from './Input';
+import { SearchInput } from './Input';
 import { Sheet } from './Sheet';
 import { Column } from './Stacks';
 import { Text } from './Text';
@@ -44,16 +44,7 @@ export function OptionSheet<Value>({
   };
   return (
     <Sheet title={title} onClose={onClose}>
-      {options.length >= SEARCH_FROM && (
-        <Input
-          icon="search"
-          aria-label={t('common.search')}
-          placeholder={t('common.search')}
-          value={search}
-          onChangeText={setSearch}
-          autoCorrect={false}
-        />
-      )}
+      {options.length >= SEARCH_FROM && <SearchInput value={search} onChangeText={setSearch} />}
       <View role="radiogroup" aria-label={title}>
         {matching.slice(0, MOST_SHOWN).map((option) => (
           <Touch

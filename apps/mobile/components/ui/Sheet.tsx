@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center', pointerEvents: 'box-none' },
   ground: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   grip: { alignSelf: 'center', width: 36, height: 4, marginVertical: 8, borderRadius: RADIUS.pill },
-  header: { minHeight: 44, marginRight: -12, marginBottom: -8 },
+  header: { minHeight: 44, marginRight: -12, marginBottom: -4 },
   content: { gap: 12, paddingHorizontal: GUTTER },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Ink } from '@/constants/theme';
 import { Card } from './Card';
 import { Row } from './Stacks';
@@ -18,10 +18,22 @@ interface TileProps {
   testID?: string;
 }
 
+/** The least room for each character of a figure. */
+const LEGIBLE_WIDTH = 9;
+const PADDING = 12;
+
 export function Tile({ label, value, note, ink, lead, wide, ...props }: TileProps): ReactElement {
+  // A figure that would be too small to read in half a row takes a whole one.
+  const { width, fontScale } = useWindowDimensions();
+  const minWidth = Math.min(width * 0.6, value.length * LEGIBLE_WIDTH * fontScale + 2 * PADDING);
   const quiet = lead ? 'body' : 'muted';
   return (
-    <Card {...props} tone={lead ? 'primary' : undefined} gap={2} style={wide ? styles.wide : styles.half}>
+    <Card
+      {...props}
+      tone={lead ? 'primary' : undefined}
+      gap={2}
+      style={wide ? styles.wide : [styles.half, { minWidth }]}
+    >
       <Text variant="label" ink={quiet}>
         {label}
       </Text>
@@ -48,6 +60,6 @@ export function Tiles({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'stretch' },
-  half: { flexGrow: 1, flexBasis: '40%', minWidth: 0, padding: 12 },
+  half: { flexGrow: 1, flexBasis: '40%', padding: PADDING },
   wide: { width: '100%' },
 });

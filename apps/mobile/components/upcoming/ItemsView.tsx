@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Badge } from '@/components/ui/Badge';
 import { Card, Section } from '@/components/ui/Card';
 import { GroupedList, type RowGroup } from '@/components/ui/GroupedList';
-import { Input } from '@/components/ui/Input';
+import { SearchInput } from '@/components/ui/Input';
 import { Fact, ListRow } from '@/components/ui/ListRow';
 import { EmptyBox, Skeleton } from '@/components/ui/Notice';
 import { Column } from '@/components/ui/Stacks';
@@ -142,13 +142,11 @@ export function ItemsView(): ReactElement {
       header={
         <>
           {isSearchable && (
-            <Input
-              icon="search"
+            <SearchInput
               aria-label={t('upcoming.items.search')}
               placeholder={t('upcoming.items.search')}
               value={search}
               onChangeText={setSearch}
-              autoCorrect={false}
             />
           )}
           {!overview && <Skeleton />}
