@@ -224,6 +224,8 @@ test('erasing returns to onboarding, leaves nothing readable in storage and keep
       return false;
     }, text);
   await app.restoreSample('six-months');
+  await app.addExpense('5');
+  await app.tab('Home');
   expect(await storageHolds('Vegetable box')).toBe(true);
   await app.tap('Settings');
   await app.tap('Erase all data');

@@ -16,6 +16,8 @@ export function openUpgradeSheet(reason?: Limited): void {
   useUpgradeSheet.setState({ open: true, reason });
 }
 
+const USAGE_KEY = ['usage'];
+
 export interface Allowance {
   lifetime: boolean;
   usage: Usage | undefined;
@@ -25,17 +27,17 @@ export interface Allowance {
 
 export function useAllowance(): Allowance {
   const lifetime = useDevice((device) => device.entitlement.lifetime);
-  const usage = useAppQuery(['usage'], currentUsage);
+  const usage = useAppQuery(USAGE_KEY, currentUsage);
   const limits = limitsFor(lifetime);
   return { lifetime, usage, limits, readOnly: usage !== undefined && exceededLimit(usage, limits) !== undefined };
 }
 
 /** Wraps the opening of a form for a new record, so that nobody fills one in only to meet the limit. */
 export function useWhenRoomFor(kind: Limited): (openForm: () => void) => void {
-  const { queries } = useRuntime();
-  return (openForm) => {
-    const usage = queries.getQueryData<Usage>(['usage']);
-    if (!usage || hasRoomFor(kind, usage, limitsFor(useDevice.getState().entitlement.lifetime))) openForm();
+  const { planner, queries } = useRuntime();
+  return async (openForm) => {
+    const usage = await queries.fetchQuery({ queryKey: USAGE_KEY, queryFn: () => planner.read(currentUsage) });
+    if (hasRoomFor(kind, usage, limitsFor(useDevice.getState().entitlement.lifetime))) openForm();
     else openUpgradeSheet(kind);
   };
 }

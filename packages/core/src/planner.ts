@@ -2,7 +2,7 @@ import { replacePlan } from './backup/restore';
 import type { PlanFile, Progress } from './backup/format';
 import { localDay, type Day } from './dates/day';
 import { dropAll, schemaObjects } from './db/catalog';
-import { Database, type SqlDriver } from './db/database';
+import { Database, type Reach, type SqlDriver } from './db/database';
 import { applyMigrations, prepareDatabase } from './db/migrations';
 import { serialQueue } from './db/queue';
 import type { Scope } from './db/scope';
@@ -47,16 +47,15 @@ export async function openPlanner({ driver, clock, newId, hasLifetime }: Planner
     const scope = { db, today, now: instant.toISOString(), newId, shared };
     return scope;
   };
-  const transact = <Result>(change: Job<Result>, foreignKeys: boolean): Promise<Result> =>
+  const transact = <Result>(change: Job<Result>, reach: Reach): Promise<Result> =>
     enqueue(() => {
       answers.clear();
-      return db.atomically(() => change(scopeNow(false)), { foreignKeys });
+      return db.atomically(() => change(scopeNow(false)), reach);
     });
 
   const read: Planner['read'] = (query) => enqueue(() => query(scopeNow(true)));
-  const housekeep: Planner['housekeep'] = (change) => transact(change, true);
-  // Whole tables go at once here. A file's references were checked when it was read.
-  const wholesale = (change: Job<void>): Promise<void> => transact(change, false);
+  const housekeep: Planner['housekeep'] = (change) => transact(change, 'records');
+  const wholesale = (change: Job<void>): Promise<void> => transact(change, 'wholePlan');
 
   return {
     read,

@@ -4,5 +4,14 @@ import type { VirtualListProps } from './VirtualList';
 
 /** FlashList recycles rows out of order, and a browser's keyboard and screen readers follow the order of the page. */
 export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
-  return <FlatList {...(props as FlatListProps<Item>)} initialNumToRender={14} windowSize={3} tabIndex={0} />;
+  return (
+    <FlatList
+      {...(props as FlatListProps<Item>)}
+      initialNumToRender={14}
+      windowSize={7}
+      maxToRenderPerBatch={20}
+      updateCellsBatchingPeriod={16}
+      tabIndex={0}
+    />
+  );
 }

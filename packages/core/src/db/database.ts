@@ -9,9 +9,18 @@ export interface SqlDriver {
   all(statement: string, values: SqlValue[]): Promise<unknown[]>;
 }
 
+/** How much a transaction changes: some records, or the whole plan at once. */
+export type Reach = 'records' | 'wholePlan';
+
+const SETTINGS: Record<Reach, string> = {
+  // Writing over a kept journal is as safe as making a new one, and spares the file system growing a file on each save.
+  records: 'PRAGMA foreign_keys = ON; PRAGMA journal_mode = PERSIST',
+  // A file's references were checked when it was read. The journal is emptied, since it holds the old plan.
+  wholePlan: 'PRAGMA foreign_keys = OFF; PRAGMA journal_mode = TRUNCATE',
+};
+
 export class Database {
-  /** Null while unknown. */
-  private checksForeignKeys: boolean | null = null;
+  private setFor: Reach | null = null;
 
   constructor(private readonly driver: SqlDriver) {}
 
@@ -30,12 +39,12 @@ export class Database {
   }
 
   /** All of `work` is stored, or none of it. */
-  async atomically<Result>(work: () => Promise<Result>, { foreignKeys = true } = {}): Promise<Result> {
-    // SQLite ignores this pragma inside a transaction, and compiles every prepared statement again after it.
-    if (this.checksForeignKeys !== foreignKeys) {
-      this.checksForeignKeys = null;
-      await this.exec(`PRAGMA foreign_keys = ${foreignKeys}`);
-      this.checksForeignKeys = foreignKeys;
+  async atomically<Result>(work: () => Promise<Result>, reach: Reach = 'records'): Promise<Result> {
+    // SQLite ignores these pragmas inside a transaction, and compiles every prepared statement again after them.
+    if (this.setFor !== reach) {
+      this.setFor = null;
+      await this.exec(SETTINGS[reach]);
+      this.setFor = reach;
     }
     try {
       await this.exec('BEGIN IMMEDIATE');

@@ -16,9 +16,8 @@ export async function prepareDatabase(db: Database): Promise<void> {
   if (version > MIGRATIONS.length) throw new Refusal('newerDatabase');
   // Large pages, which only a new file takes, mean fewer reads and writes of a large plan.
   // secure_delete zeroes freed pages, so that a replaced or erased plan can't be read from the file.
-  // Emptying the journal after a save is as safe as deleting it, and spares the file system a new file each time.
   await db.exec(`
-    PRAGMA page_size = 16384; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA journal_mode = TRUNCATE;
+    PRAGMA page_size = 16384; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;
     PRAGMA cache_size = -65536; PRAGMA temp_store = MEMORY`);
   if (version < MIGRATIONS.length) await db.atomically(() => applyMigrations(db, version));
 }
