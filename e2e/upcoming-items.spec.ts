@@ -1,5 +1,5 @@
 import type { MemoryNotifier } from '@planner/core';
-import type { App } from './support/app';
+import { sampleFile, SAMPLE_TODAY, type App } from './support/app';
 import { expect, test } from './support/test';
 
 declare const notifier: MemoryNotifier;
@@ -92,7 +92,7 @@ test('an item is repriced from a date, paused, resumed, ended and deleted', asyn
 });
 
 test('the form previews its dates and makes two items of twice a month', async ({ app }) => {
-  await app.restoreSample('starter');
+  await app.restore({ ...sampleFile('starter'), recurring: [] }, SAMPLE_TODAY.starter);
   await openItems(app);
   await app.tap('Add recurring item');
   await app.choose('Income');
@@ -204,6 +204,7 @@ test('reminders follow every change, and permission is asked once', async ({ app
 test('an import schedules the nearest 50 reminders, and erasing cancels them', async ({ app, page }) => {
   await app.restoreSample('six-months');
   await reminders(app).toHaveLength(50);
+  expect(await timesAsked(app)).toBe(1);
   await reminders(app).toContain('2026-06-29 9 Vegetable box is due tomorrow');
   await reminders(app, 'Pay (').toEqual([]);
   await reminders(app, '$').toEqual([]);

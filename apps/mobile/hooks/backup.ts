@@ -18,6 +18,7 @@ import { clearActivityFilter } from './activity';
 import { saveDeviceSetting } from './device';
 import { useLockActions } from './lock';
 import { FEED_KEY, useRuntime } from './runtime';
+import { useAskToRemind } from './upcoming';
 
 /** Waiting a tick lets the bar draw between two chunks of work. */
 function drawn(show: (share: number) => void): Progress {
@@ -74,6 +75,7 @@ export interface Restoring {
 export function useRestoring(onRestored: () => void): Restoring {
   const { planner } = useRuntime();
   const freshStart = useFreshStart();
+  const askToRemind = useAskToRemind();
   const [state, setState] = useState<RestoreStep | null>(null);
   const checking = (from: number): Progress =>
     drawn((share) => setState({ step: 'checking', share: from + share / 2 }));
@@ -105,6 +107,7 @@ export function useRestoring(onRestored: () => void): Restoring {
       setState(null);
       await freshStart();
       onRestored();
+      if (state.file.recurring.some(({ kind }) => kind !== 'income')) askToRemind();
     },
   };
 }

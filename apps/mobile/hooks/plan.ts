@@ -3,7 +3,7 @@ import {
   categoryReport,
   copyOffer,
   currentPayCycle,
-  cycleFigures,
+  figuresOn,
   cycleReport,
   planWorksheet,
   previewCycleChange,
@@ -24,7 +24,7 @@ import { useScreenQuery } from './queries';
 // With no day, each of these is about the current cycle, and follows it.
 
 export function useCurrentFigures(): CycleFigures | undefined {
-  return useScreenQuery(['cycle figures'], (scope) => cycleFigures(scope));
+  return useScreenQuery(['cycle figures'], figuresOn);
 }
 
 export function useCycleReport(day?: Day): CycleReport | undefined {

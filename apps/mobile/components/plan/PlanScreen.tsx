@@ -1,6 +1,6 @@
 import type { CycleReport, Day } from '@planner/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useAddEntry } from '@/components/activity/add-entry';
 import { openEntriesBehind } from '@/components/activity/FigureEntriesScreen';
 import { shortfallInk, signedText } from '@/components/shared/amounts';
@@ -68,7 +68,13 @@ function CycleTiles({ report: { cycle, totals, perDay, daysLeft }, day }: CycleP
   );
 }
 
+/** More than fit on any screen under the tiles. */
+const CARDS_AT_FIRST = 4;
+
 function CycleSections({ report, day }: CycleProps): ReactElement {
+  // What is below the fold is drawn a moment later, so the tab opens as fast with 25 categories as with 4.
+  const drawsAll = useDeferredValue(true, false);
+  const lines = drawsAll ? report.lines : report.lines.slice(0, CARDS_AT_FIRST);
   return (
     <>
       <CycleTiles report={report} day={day} />
@@ -76,14 +82,14 @@ function CycleSections({ report, day }: CycleProps): ReactElement {
       <IncomeSection report={report} onPlan={() => openPlanEditor(day)} />
       {report.lines.length > 0 && (
         <Section title={t('plan.categories')} aside={<MoveButton look="link" figures={report} />}>
-          {report.lines.map((line) => (
+          {lines.map((line) => (
             <CategoryPlanCard key={line.id} line={line} position={report} onPress={() => openCategory(line.id, day)} />
           ))}
           {report.timing === 'current' && <Text variant="caption">{t('plan.barKey')}</Text>}
         </Section>
       )}
-      <Breakdown figures={report} day={day} />
-      <OutsideSpent report={report} />
+      {drawsAll && <Breakdown figures={report} day={day} />}
+      {drawsAll && <OutsideSpent report={report} />}
     </>
   );
 }

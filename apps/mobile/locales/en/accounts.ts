@@ -15,8 +15,6 @@ export const accounts = {
   },
   group: '{{kind}} · {{count}}',
   netWorth: 'Net worth',
-  assets: 'Assets',
-  liabilities: 'Liabilities',
   worthParts: '{{assets}} held, {{liabilities}} owed',
   balance: 'Balance',
   owed: 'Owed',

@@ -33,7 +33,6 @@ export const onboarding = {
 export const settings = {
   title: 'Settings',
   household: 'Household',
-  planning: 'Planning',
   privacy: 'Privacy',
   data: 'Your data',
   purchase: 'Purchase',

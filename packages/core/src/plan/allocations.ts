@@ -10,7 +10,7 @@ import type { AllocationRecord, CategoryRecord } from '../records/schemas';
 import { Refusal } from '../refusal';
 import { allCategories, isPlannable } from './categories';
 import { cycleOn, type Cycle } from './cycles';
-import { cycleFigures, emptyLine, type CategoryLine } from './figures';
+import { figuresOn, emptyLine, type CategoryLine } from './figures';
 import { currentPayCycle } from './pay-cycle';
 import { incomeOf } from './report';
 import { plannedIn } from './sums';
@@ -86,9 +86,9 @@ export interface PlanWorksheet {
 }
 
 export async function planWorksheet(scope: Scope, day?: Day): Promise<PlanWorksheet> {
-  const figures = await cycleFigures(scope, day);
+  const figures = await figuresOn(scope, day);
   const now = indexedById(figures.lines);
-  const last = indexedById((await cycleFigures(scope, figures.previous.start)).lines);
+  const last = indexedById((await figuresOn(scope, figures.previous.start)).lines);
   const rows = (await allCategories(scope))
     .map((category) => ({
       category,

@@ -146,6 +146,11 @@ export async function cycleFigures(scope: Scope, day: Day = scope.today): Promis
   };
 }
 
+/** With no day, the current cycle's figures, which most screens of the plan share. */
+export function figuresOn(scope: Scope, day?: Day): Promise<CycleFigures> {
+  return day ? cycleFigures(scope, day) : scope.shared(cycleFigures);
+}
+
 export function emptyLine(category: CategoryRecord | null): CategoryLine {
   const zeros = Object.fromEntries(SUMMED.map((name) => [name, 0])) as Sums;
   return { id: category?.id ?? UNCATEGORIZED, category, byPartner: [], ...gauged(zeros) };

@@ -13,7 +13,7 @@ import { isRefund } from '../transactions/entries';
 import { FIGURE_CONDITIONS, type PlanFigure } from '../transactions/feed';
 import { allCategories, UNCATEGORIZED } from './categories';
 import { cycleRun, type Cycle } from './cycles';
-import { cycleFigures, emptyLine, type CategoryLine, type CycleFigures } from './figures';
+import { figuresOn, emptyLine, type CategoryLine, type CycleFigures } from './figures';
 import { currentPayCycle } from './pay-cycle';
 import { plannedIn, spendingIn } from './sums';
 
@@ -69,7 +69,7 @@ async function debtPaymentsOf(scope: Scope, { cycle, open }: CycleFigures): Prom
 
 /** Everything on the Plan tab. */
 export async function cycleReport(scope: Scope, day?: Day): Promise<CycleReport> {
-  const figures = await cycleFigures(scope, day);
+  const figures = await figuresOn(scope, day);
   const income = await incomeOf(scope, figures);
   return {
     ...figures,
@@ -94,7 +94,7 @@ export async function categoryReport(scope: Scope, id: Id, day?: Day): Promise<C
   const category = id === UNCATEGORIZED ? null : await findRecord(scope.db, 'categories', id);
   if (category === undefined) return null;
   const categoryId = category?.id ?? null;
-  const figures = await cycleFigures(scope, day);
+  const figures = await figuresOn(scope, day);
   const trend = [];
   for (const cycle of cycleRun(await currentPayCycle(scope), figures.cycle.start, TREND_CYCLES, 'back')) {
     const spent = sumOf(await spendingIn(scope, cycle, categoryId), (sum) => sum.spent);

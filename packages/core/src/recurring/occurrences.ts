@@ -84,8 +84,12 @@ export function occurrenceOf(item: RecurringRecord, nominal: Day, recorded: bool
   };
 }
 
-export function liveItems({ db }: Scope): Promise<RecurringRecord[]> {
+function storedItems({ db }: Scope): Promise<RecurringRecord[]> {
   return selectRecords(db, 'recurring', sql`WHERE deletedAt IS NULL ORDER BY seq`);
+}
+
+export function liveItems(scope: Scope): Promise<readonly RecurringRecord[]> {
+  return scope.shared(storedItems);
 }
 
 interface Search {

@@ -51,8 +51,13 @@ async function project(scope: Scope, end: Day): Promise<AccountProjection[]> {
   });
 }
 
+function projectGlance(scope: Scope): Promise<AccountProjection[]> {
+  return project(scope, plusDays(scope.today, GLANCE_DAYS));
+}
+
 /** Each checking and savings account's balance, counting only entries and listed items. Overdue items count today. */
 export async function projectBalances(scope: Scope, reach: ProjectionReach): Promise<AccountProjection[]> {
+  if (reach === GLANCE_DAYS) return [...(await scope.shared(projectGlance))];
   const end = reach === 'cycle' ? cycleOn(await currentPayCycle(scope), scope.today).end : plusDays(scope.today, reach);
   return project(scope, end);
 }
@@ -79,7 +84,7 @@ export async function upcomingGlance(scope: Scope): Promise<UpcomingGlance> {
     next: open.slice(0, GLANCE_ROWS),
     overdueCount: soon.filter(({ state }) => state === 'overdue').length,
     soon,
-    belowZero: (await project(scope, end))
+    belowZero: (await projectBalances(scope, GLANCE_DAYS))
       .filter(({ lowest }) => lowest.balance < 0)
       .map(({ account, lowest }) => ({ account, lowest }))
       .sort((a, b) => a.lowest.balance - b.lowest.balance),
