@@ -127,6 +127,7 @@ test.describe('with six months of history', () => {
     await expect(card(app, 'Utilities')).toHaveCount(0);
 
     await app.tap('Previous cycle');
+    await expect(app.id('cycle-dates')).toContainText('Jun 16');
     await app.tap('Edit plan');
     await app.tap('Copy last plan');
     await app.tap(/^Copy as it was/);

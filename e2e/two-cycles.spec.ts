@@ -49,8 +49,10 @@ test('a new couple lives through two pay cycles', async ({ app, page }) => {
   await app.tap('Back');
   await app.tap('Next cycle');
   await expectSound(page, 'two-cycles-ahead');
-  await app.tap('Previous cycle');
-  await app.tap('Previous cycle');
+  for (const dates of ['Jan 16 – Jan 29', 'Jan 2 – Jan 15']) {
+    await app.tap('Previous cycle');
+    await expect(app.id('cycle-dates')).toContainText(dates);
+  }
 
   await app.setToday('2026-02-02');
   await app.tab('Home');

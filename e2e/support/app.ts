@@ -41,7 +41,7 @@ export class App {
 
   /** Taps a button, in the open sheet if there is one. */
   async tap(name: string | RegExp) {
-    const within = (await this.page.getByRole('dialog').count()) ? this.dialog : this.page;
+    const within = this.dialog.or(this.page.locator('body:not(:has([role="dialog"]))'));
     await within.getByRole('button', { name, exact: true }).first().click();
   }
 

@@ -18,6 +18,7 @@ test('a new household adds an account and an expense, and finds them after a res
 
 test.each([
   ['/', '$12,484.49'],
+  ['/', '10 days left'],
   ['/accounts', '$4,607.55'],
   ['/account?id=card', '$923.06'],
   ['/activity', 'Today'],

@@ -121,6 +121,9 @@ jest.mock('@notifee/react-native', () => {
   };
 });
 
+// Hermes has neither.
+Object.assign(Intl, { PluralRules: undefined, RelativeTimeFormat: undefined });
+
 beforeEach(() => {
   resetDevice();
   NativeModules.NotifeeApiModule = {};
