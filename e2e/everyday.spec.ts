@@ -86,6 +86,17 @@ test.describe('on a new household with checking at 100', () => {
     await expect(app.id('entry')).toContainText('HealthChecking−$7.50Partner B');
   });
 
+  test('a digit typed the moment an amount field takes focus is kept', async ({ app, page }) => {
+    await page.goto('/plan-edit');
+    await app.field('Groceries').evaluate((input: HTMLInputElement) => {
+      input.focus();
+      document.execCommand('insertText', false, '7');
+    });
+    await page.waitForTimeout(100);
+    await page.keyboard.type('.5');
+    await expect(app.field('Groceries')).toHaveValue('7.5');
+  });
+
   test('a sheet closes on a tap outside it', async ({ app, page }) => {
     await app.tab('Activity');
     await app.tap('Dates');

@@ -73,7 +73,6 @@ export function AmountField<Draft extends FieldValues>({
         keyboardType={signed ? SIGNED_KEYPAD : 'decimal-pad'}
         autoCorrect={false}
         autoComplete="off"
-        selectTextOnFocus
         value={text}
         onChangeText={type}
         onBlur={onBlur}
