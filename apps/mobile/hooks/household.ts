@@ -27,7 +27,7 @@ interface Directory {
   household: HouseholdRecord | null;
   /** Archived ones included, in both lists. */
   accounts: AccountRecord[];
-  categories: CategoryRecord[];
+  categories: readonly CategoryRecord[];
 }
 
 /** What every screen needs to put records into words. */

@@ -6,8 +6,11 @@ export const FILE_FORMAT = 'household-plan';
 export const FILE_VERSION = 1;
 export const LARGEST_FILE_MB = 150;
 
-/** Rows handled between two reports of progress. */
-export const CHUNK_ROWS = 5000;
+/** Rows to a statement. Larger chunks outgrow the processor's cache, and smaller ones cost more calls. */
+export const CHUNK_ROWS = 500;
+
+/** Each report of progress redraws a screen, so there are no more than this. */
+const MOST_REPORTS = 25;
 
 /** A file that has passed every check. */
 export type PlanFile = { exportedAt: string | null } & { [Name in SingleTable]: RecordOf<Name> } & {
@@ -28,9 +31,10 @@ export function recordsOf<Name extends Table>(file: PlanFile, table: Name): Reco
 
 /** Turns counts of finished rows into shares of `total`. */
 export function rowCounter(total: number, onProgress?: Progress): (rows: number) => Promise<void> {
-  let done = 0;
+  let [done, told] = [0, 0];
   return async (rows) => {
     done += rows;
-    if (rows > 0) await onProgress?.(Math.min(1, done / total));
+    const share = Math.min(1, Math.floor((done * MOST_REPORTS) / total) / MOST_REPORTS);
+    if (share > told) await onProgress?.((told = share));
   };
 }

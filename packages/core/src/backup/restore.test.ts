@@ -162,6 +162,17 @@ describe('nothing readable stays in the database file', () => {
     expect(readable(app, [...OLD, ...NEW])).toEqual([]);
   });
 
+  test('or in a write-ahead log, which saves use and an import or an erase ends', async () => {
+    const app = await holdingReleased();
+    const journal = () => app.memory.sqlite.exec('PRAGMA journal_mode')[0]?.values[0]?.[0];
+    for (const replace of [() => app.importText(releasedExport()), () => app.planner.erase()]) {
+      await app.write(core.addEntry, draft.entry('checking', 5_00));
+      expect(journal()).toBe('wal');
+      await replace();
+      expect(journal()).toBe('truncate');
+    }
+  });
+
   test('after an erase that could not shrink the file', async () => {
     const app = await importedTwice();
     const { exec } = app.memory;

@@ -8,6 +8,7 @@ interface Column {
   name: string;
   /** Left out of the record when null. */
   optional: boolean;
+  nullable: boolean;
   /** SQL for the column's value as JSON text, where SQLite would not write it that way by itself. */
   asJson?: string;
 }
@@ -15,7 +16,7 @@ interface Column {
 function describeColumn(name: string, schema: z.core.$ZodType): Column {
   let inner = schema;
   while (inner instanceof z.ZodOptional || inner instanceof z.ZodNullable) inner = inner.unwrap();
-  const column = { name, optional: schema instanceof z.ZodOptional };
+  const column = { name, optional: schema instanceof z.ZodOptional, nullable: z.safeParse(schema, null).success };
   if (inner instanceof z.ZodBoolean)
     return { ...column, asJson: `CASE ${name} WHEN 1 THEN 'true' WHEN 0 THEN 'false' END` };
   return inner instanceof z.ZodArray ? { ...column, asJson: name } : column;
@@ -38,19 +39,27 @@ export const recordJson = memoized((table: Table): string => {
   return whenSet.length ? `concat(rtrim(${object}, '}'), ${whenSet.join(', ')}, '}')` : object;
 });
 
+/** Those that may be null come last, so that most rows are short. */
+const storedFields = memoized((table: Table) =>
+  columnsOf(table)
+    .slice()
+    .sort((a, b) => Number(a.nullable) - Number(b.nullable))
+    .map(({ name }) => name),
+);
+
 export function columnNames(table: Table): string[] {
-  const names = columnsOf(table).map((column) => column.name);
-  return table === 'transactions' ? [...names, 'searchText'] : names;
+  return table === 'transactions' ? ['searchText', ...storedFields(table)] : storedFields(table);
 }
 
 function valueIn(record: object, name: string): unknown {
   return (record as Record<string, unknown>)[name] ?? null;
 }
 
-/** The record's values in the order of `columnNames`. */
+/** The record's values in the order of `columnNames`, without the nulls at the end. */
 export function columnValues<Name extends Table>(table: Name, record: RecordOf<Name>): unknown[] {
-  const values = columnsOf(table).map(({ name }) => valueIn(record, name));
-  if (table === 'transactions') values.push(searchTextOf(record as EntryRecord));
+  const values: unknown[] = table === 'transactions' ? [searchTextOf(record as EntryRecord)] : [];
+  for (const name of storedFields(table)) values.push(valueIn(record, name));
+  while (values.at(-1) === null) values.pop();
   return values;
 }
 

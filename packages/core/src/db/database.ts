@@ -13,9 +13,9 @@ export interface SqlDriver {
 export type Reach = 'records' | 'wholePlan';
 
 const SETTINGS: Record<Reach, string> = {
-  // Writing over a kept journal is as safe as making a new one, and spares the file system growing a file on each save.
-  records: 'PRAGMA foreign_keys = ON; PRAGMA journal_mode = PERSIST',
-  // A file's references were checked when it was read. The journal is emptied, since it holds the old plan.
+  // With a write-ahead log a save waits for the disk once, not four times. A browser has none, and keeps its journal.
+  records: 'PRAGMA foreign_keys = ON; PRAGMA journal_mode = WAL',
+  // A file's references were checked when it was read. The log goes and the journal is emptied: both hold the old plan.
   wholePlan: 'PRAGMA foreign_keys = OFF; PRAGMA journal_mode = TRUNCATE',
 };
 

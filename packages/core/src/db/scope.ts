@@ -9,6 +9,6 @@ export interface Scope {
   /** An ISO timestamp. */
   now: string;
   newId(): Id;
-  /** The answer to a costly query that several screens share. It is kept until the next change or the next day. */
+  /** The answer to a query that several screens share. It is kept until the next change or the next day. */
   shared<Result>(query: (scope: Scope) => Promise<Result>): Promise<Result>;
 }

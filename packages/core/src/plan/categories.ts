@@ -18,9 +18,13 @@ export const categoryDraft = categoryRecord
   .extend({ name: field.typedName });
 export type CategoryDraft = z.input<typeof categoryDraft>;
 
-/** Archived ones included. */
-export function allCategories({ db }: Scope): Promise<CategoryRecord[]> {
+function storedCategories({ db }: Scope): Promise<CategoryRecord[]> {
   return selectRecords(db, 'categories');
+}
+
+/** Archived ones included. */
+export function allCategories(scope: Scope): Promise<readonly CategoryRecord[]> {
+  return scope.shared(storedCategories);
 }
 
 export function isPlannable(category: CategoryRecord): boolean {

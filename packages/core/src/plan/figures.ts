@@ -93,7 +93,7 @@ function carriedInto(
   scope: Scope,
   payCycle: PayCycleRecord,
   cycle: Cycle,
-  categories: CategoryRecord[],
+  categories: readonly CategoryRecord[],
 ): Promise<Map<Id, Minor>> {
   const spans = categories.flatMap(({ id, kind, carryFrom }) => {
     if (!carryFrom || kind !== 'expense') return [];

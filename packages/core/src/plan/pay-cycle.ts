@@ -16,10 +16,14 @@ export type CycleChangeDraft = z.input<typeof cycleChangeDraft>;
 
 const PREVIEWED_CYCLES = 5;
 
-export async function currentPayCycle({ db }: Scope): Promise<PayCycleRecord> {
+async function storedPayCycle({ db }: Scope): Promise<PayCycleRecord> {
   const [payCycle] = await selectRecords(db, 'payCycle');
   if (!payCycle) throw new Refusal('notFound');
   return payCycle;
+}
+
+export function currentPayCycle(scope: Scope): Promise<PayCycleRecord> {
+  return scope.shared(storedPayCycle);
 }
 
 function plannedBefore({ db }: Scope, day: Day): Promise<boolean> {

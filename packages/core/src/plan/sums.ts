@@ -22,12 +22,19 @@ const NET_INFLOW = `CASE type WHEN 'income' THEN amount WHEN 'expense' THEN -amo
 
 /** For an import, which adds its rows without the triggers that keep these sums. */
 export function sumMonthsAnew({ db }: Scope): Promise<void> {
+  // Stepping through the index from each month to the next spares sorting the entries.
+  const entriesAfter = (day: string): string => `${ACTIVE_ENTRIES} AND categoryId = category AND date > ${day}`;
   return db.exec(`
     DELETE FROM leftOverMonths;
-    INSERT INTO leftOverMonths SELECT categoryId, substr(date, 1, 7) AS month, sum(amount) FROM (
-      SELECT categoryId, date, ${NET_INFLOW} AS amount FROM ${ACTIVE_ENTRIES} AND categoryId IS NOT NULL
+    WITH RECURSIVE months (category, month) AS (
+      SELECT id, '' FROM categories
+      UNION ALL SELECT category, (SELECT substr(min(date), 1, 7) FROM ${entriesAfter(`month || '-31'`)})
+      FROM months WHERE month IS NOT NULL)
+    INSERT INTO leftOverMonths SELECT category, substr(month, 1, 7), sum(amount) FROM (
+      SELECT category, month, (SELECT sum(${NET_INFLOW}) FROM ${entriesAfter('month')} AND date <= month || '-31') AS amount
+      FROM months WHERE month <> ''
       UNION ALL SELECT categoryId, cycleStart, plannedAmount FROM allocations)
-    GROUP BY categoryId, month`);
+    GROUP BY 1, 2`);
 }
 
 type Range = [first: string, last: string];
