@@ -8,9 +8,15 @@ interface DeviceSettings {
   /** Null when it was never set here, or can't be read. */
   lockEnabled: boolean | null;
   lastExportAt: string | null;
+  notificationsAsked: boolean;
 }
 
-const DEFAULTS: DeviceSettings = { entitlement: NO_ENTITLEMENT, lockEnabled: null, lastExportAt: null };
+const DEFAULTS: DeviceSettings = {
+  entitlement: NO_ENTITLEMENT,
+  lockEnabled: null,
+  lastExportAt: null,
+  notificationsAsked: false,
+};
 
 export const useDevice = create<DeviceSettings>(() => DEFAULTS);
 

@@ -2,12 +2,11 @@ import { reconcileReminders, serialQueue, wantedReminders, type Planner, type Re
 import { Platform } from 'react-native';
 import { monthDayText } from '@/locales/dates';
 import { t } from '@/locales/i18n';
-import { readDeviceValue, writeDeviceValue } from '@/platform/device-store';
 import { notifier } from '@/platform/notifier';
+import { saveDeviceSetting, useDevice } from './device';
 
 /** Lets the screen that follows a save have the database first. */
 const SETTLE_MS = 300;
-const ASKED_KEY = 'notificationsAsked';
 
 /** It shows on a locked phone, so it holds no amount. */
 function reminderTitle({ name, due, daysAhead }: Reminder): string {
@@ -33,7 +32,7 @@ export function reminderSync(planner: Planner): () => void {
 export async function askToRemindOnce(): Promise<void> {
   // Android would ask again after a refusal. iOS never does, and its keychain would keep a note past a reinstall.
   if (Platform.OS === 'ios') return notifier.requestPermission();
-  if (await readDeviceValue(ASKED_KEY)) return;
+  if (useDevice.getState().notificationsAsked) return;
   await notifier.requestPermission();
-  await writeDeviceValue(ASKED_KEY, 'true');
+  await saveDeviceSetting('notificationsAsked', true);
 }

@@ -1,4 +1,4 @@
-import { ACCOUNT_KINDS, accountDraft, isDebtKind, saveAccount, type AccountRecord } from '@planner/core';
+import { ACCOUNT_KINDS, accountDraft, isDebtKind, saveAccount, usualPartner, type AccountRecord } from '@planner/core';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { AmountField } from '@/components/form/AmountField';
@@ -14,7 +14,7 @@ import { useRouteQuery } from '@/hooks/navigation';
 import { t } from '@/locales/i18n';
 
 function AccountEditor({ account }: { account?: AccountRecord }): ReactElement {
-  const { today, partners } = useHousehold();
+  const { today, household } = useHousehold();
   const form = useDraft(
     accountDraft,
     account
@@ -22,7 +22,14 @@ function AccountEditor({ account }: { account?: AccountRecord }): ReactElement {
           ...account,
           openingBalance: isDebtKind(account.kind) ? Math.abs(account.openingBalance) : account.openingBalance,
         }
-      : { name: '', kind: 'checking', openingBalance: 0, openingDate: today, owner: partners.at(-1), archived: false },
+      : {
+          name: '',
+          kind: 'checking',
+          openingBalance: 0,
+          openingDate: today,
+          owner: usualPartner(household),
+          archived: false,
+        },
   );
   const isDebt = isDebtKind(useWatch({ control: form.control, name: 'kind' }));
   return (

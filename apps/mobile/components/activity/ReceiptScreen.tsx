@@ -1,4 +1,4 @@
-import { addReceipt, receiptDraft, receiptGap, Refusal, type EntryHabits } from '@planner/core';
+import { addReceipt, mismatchOf, receiptDraft, type EntryHabits } from '@planner/core';
 import { useEffect, useState, type ReactElement } from 'react';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Bar } from '@/components/ui/Bar';
@@ -46,8 +46,8 @@ function ReceiptFlow({ habits }: { habits: EntryHabits }): ReactElement {
 
   const advance = async (): Promise<void> => {
     if (!(await form.trigger([...checks], { shouldFocus: true }))) return;
-    const gap = name === 'total' ? receiptGap(form.getValues()) : 0;
-    if (gap) showRefusal(new Refusal('receiptMismatch', { at: 'total', amount: Math.abs(gap) }));
+    const mismatch = name === 'total' && mismatchOf(form.getValues());
+    if (mismatch) showRefusal(mismatch);
     else setPosition(position + 1);
   };
   const progress = t('receipt.step', { step: position + 1, steps: STEPS.length, name: t(`receipt.steps.${name}`) });

@@ -14,6 +14,7 @@ import { ShortList } from '@/components/ui/ShortList';
 import { Row } from '@/components/ui/Stacks';
 import { Toggle } from '@/components/ui/Toggle';
 import { OccurrenceLine } from '@/components/upcoming/OccurrenceLine';
+import { occurrenceId } from '@/components/upcoming/wording';
 import { useFeed } from '@/hooks/activity';
 import { useHousehold } from '@/hooks/household';
 import { dayIfValid, useRouteQuery } from '@/hooks/navigation';
@@ -121,7 +122,7 @@ export function CategoryScreen(): ReactElement {
           <ShortList
             atFirst={ROWS_AT_FIRST}
             rows={bills.map((bill) => (
-              <OccurrenceLine key={`${bill.item.id} ${bill.nominal}`} occurrence={bill} />
+              <OccurrenceLine key={occurrenceId(bill)} occurrence={bill} />
             ))}
           />
         </Section>

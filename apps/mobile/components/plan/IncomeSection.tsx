@@ -8,6 +8,7 @@ import { Section } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ShortList } from '@/components/ui/ShortList';
 import { OccurrenceLine } from '@/components/upcoming/OccurrenceLine';
+import { occurrenceId } from '@/components/upcoming/wording';
 import type { Ink } from '@/constants/theme';
 import { useHousehold } from '@/hooks/household';
 import { t } from '@/locales/i18n';
@@ -31,9 +32,7 @@ export function IncomeSection({ report, onPlan }: { report: CycleReport; onPlan(
     ...entries.map((entry) => (
       <EntryLine key={entry.id} entry={entry} categoryId={entry.categoryId ?? undefined} withDate />
     )),
-    ...occurrences.map((occurrence) => (
-      <OccurrenceLine key={`${occurrence.item.id} ${occurrence.nominal}`} occurrence={occurrence} />
-    )),
+    ...occurrences.map((occurrence) => <OccurrenceLine key={occurrenceId(occurrence)} occurrence={occurrence} />),
   ];
   const { label, size, ink } = unplannedIncome(report.notYetPlanned);
 
@@ -57,7 +56,7 @@ export function IncomeSection({ report, onPlan }: { report: CycleReport; onPlan(
           <ListRow
             title={t('plan.income.none')}
             details={[t('plan.income.noneHint')]}
-            onPress={() => router.push('/upcoming')}
+            onPress={() => router.navigate('/upcoming')}
           />
         )}
         <ListRow

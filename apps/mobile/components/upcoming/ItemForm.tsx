@@ -4,6 +4,7 @@ import {
   DEFAULT_NOTICE_DAYS,
   RECURRING_KINDS,
   recurringDraft,
+  usualPartner,
   type Day,
   type RecurringDraft,
   type RecurringRecord,
@@ -32,7 +33,7 @@ import { noticeText } from './wording';
 const NOTICE_CHOICES = [0, 1, 2, 3, 5, 7, 14, 30];
 
 function initialDraft(
-  { today, accounts, partners }: HouseholdView,
+  { today, accounts, household }: HouseholdView,
   item?: RecurringRecord,
   start?: Day,
 ): DefaultValues<RecurringDraft> {
@@ -51,7 +52,7 @@ function initialDraft(
     accountId: item?.accountId ?? (only && !second ? only.id : ''),
     toAccountId: item?.toAccountId ?? null,
     categoryId: item?.categoryId ?? null,
-    partner: item?.partner ?? (partners.length > 1 ? 'joint' : 'a'),
+    partner: item?.partner ?? usualPartner(household),
     remindDaysBefore: item?.remindDaysBefore ?? DEFAULT_NOTICE_DAYS,
   };
 }

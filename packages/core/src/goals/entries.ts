@@ -3,7 +3,7 @@ import type * as z from 'zod';
 import type { Scope } from '../db/scope';
 import { findRecord, insertRecords, requireRecord } from '../db/store';
 import { retireVersion, versionChain } from '../db/versions';
-import { findHousehold, requirePartner } from '../household/household';
+import { findHousehold, requirePartner, usualPartner } from '../household/household';
 import type { Minor } from '../money/minor';
 import * as field from '../records/fields';
 import type { Id } from '../records/fields';
@@ -42,7 +42,7 @@ export async function goalEntryBasis(scope: Scope, goalId: Id, originalId?: Id):
     original,
     total: await netSaved(scope, goalId),
     fired: (await milestonesOf(scope, goalId)).map(({ percent }) => percent),
-    lastPartner: last ?? ((await findHousehold(scope))?.partnerBName ? 'joint' : 'a'),
+    lastPartner: last ?? usualPartner(await findHousehold(scope)),
   };
 }
 

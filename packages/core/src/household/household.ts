@@ -24,6 +24,11 @@ export async function findHousehold({ db }: Scope): Promise<HouseholdRecord | nu
   return (await selectRecords(db, 'household'))[0] ?? null;
 }
 
+/** Whose a new record is, until someone says otherwise. */
+export function usualPartner(household: HouseholdRecord | null): Partner {
+  return household?.partnerBName ? 'joint' : 'a';
+}
+
 async function requireHousehold(scope: Scope): Promise<HouseholdRecord> {
   const household = await findHousehold(scope);
   if (!household) throw new Refusal('notFound');

@@ -24,23 +24,26 @@ export function linesTotal(lines: readonly { amount: Minor }[], tax: Minor = 0):
   return sumOf(lines, (line) => line.amount) + tax;
 }
 
-/** What the total holds beyond the lines and tax. A receipt saves only at zero. */
-export function receiptGap({
-  lines,
-  tax,
-  total,
-}: {
+interface ReceiptSums {
   lines: readonly { amount: Minor }[];
   tax: Minor;
   total: Minor;
-}): Minor {
+}
+
+/** What the total holds beyond the lines and tax. A receipt saves only at zero. */
+export function receiptGap({ lines, tax, total }: ReceiptSums): Minor {
   return total - linesTotal(lines, tax);
+}
+
+export function mismatchOf(receipt: ReceiptSums): Refusal | null {
+  const gap = receiptGap(receipt);
+  return gap === 0 ? null : new Refusal('receiptMismatch', { at: 'total', amount: Math.abs(gap) });
 }
 
 export async function addReceipt(scope: Scope, draft: ReceiptDraft, taxLabel: string): Promise<Id> {
   const receipt = field.parsed(receiptDraft, draft);
-  const gap = receiptGap(receipt);
-  if (gap !== 0) throw new Refusal('receiptMismatch', { at: 'total', amount: Math.abs(gap) });
+  const mismatch = mismatchOf(receipt);
+  if (mismatch) throw mismatch;
   const id = await addEntry(scope, { ...receipt, type: 'expense', amount: receipt.total, note: null });
   await attachLines(
     scope,

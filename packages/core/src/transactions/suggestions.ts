@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { liveAccounts } from '../accounts/accounts';
 import type { Scope } from '../db/scope';
 import { selectRecords } from '../db/store';
-import { findHousehold } from '../household/household';
+import { findHousehold, usualPartner } from '../household/household';
 import type { Id } from '../records/fields';
 import type { EntryRecord } from '../records/schemas';
 import type { EntryType } from './entries';
@@ -44,6 +44,5 @@ export async function entryHabits(scope: Scope): Promise<EntryHabits> {
   const open = (await liveAccounts(scope)).filter((account) => !account.archived);
   const account =
     open.find(({ id }) => id === last?.accountId) ?? open.find(({ kind }) => kind === 'checking') ?? open[0];
-  const isCouple = Boolean((await findHousehold(scope))?.partnerBName);
-  return { accountId: account?.id ?? '', partner: last?.partner ?? (isCouple ? 'joint' : 'a') };
+  return { accountId: account?.id ?? '', partner: last?.partner ?? usualPartner(await findHousehold(scope)) };
 }
