@@ -1,26 +1,7 @@
 // Every screen and sheet outside goals and the review, checked by axe in each look.
 import { sampleFile, SAMPLE_TODAY, type App } from './support/app';
+import { inEachLook } from './support/looks';
 import { expect, expectSound, test } from './support/test';
-
-/** Yen, twelve-digit amounts, and the longest names with markup, emoji and right-to-left text. */
-function extremeHousehold() {
-  const file = sampleFile('six-months');
-  const lengthened = (name: string) => `${name} <b>"&'</b> 🎉 שלום Wonderfully long names`.slice(0, 40);
-  const amounts = ['amount', 'openingBalance', 'plannedAmount', 'targetAmount'];
-  const names = ['name', 'partnerAName', 'partnerBName', 'payee'];
-  return JSON.parse(JSON.stringify(file), (key, value) => {
-    if (key === 'currency') return 'JPY';
-    if (amounts.includes(key)) return value * 1_000_001;
-    return names.includes(key) && value ? lengthened(value) : value;
-  });
-}
-
-const LOOKS = [
-  { name: 'light', use: { colorScheme: 'light' }, file: sampleFile('six-months') },
-  { name: 'dark', use: { colorScheme: 'dark' }, file: sampleFile('six-months') },
-  { name: 'narrow', use: { viewport: { width: 320, height: 640 } }, file: extremeHousehold() },
-  { name: 'desktop', use: { viewport: { width: 1280, height: 900 } }, file: sampleFile('six-months') },
-] as const;
 
 const STOPS: [name: string, address: string, act?: (app: App) => Promise<unknown>][] = [
   ['home', '/'],
@@ -75,36 +56,53 @@ const STOPS: [name: string, address: string, act?: (app: App) => Promise<unknown
   ['about', '/about'],
 ];
 
-for (const look of LOOKS) {
-  test.describe(look.name, () => {
-    test.use(look.use);
-
-    test('every screen opens by its address, fits the window and passes axe', async ({ app, page }) => {
-      test.slow();
-      await app.restore(look.file, SAMPLE_TODAY['six-months']);
-      for (const [name, address, act] of STOPS) {
-        await page.goto(address);
-        await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
-        await act?.(app);
-        await expectSound(page, `${look.name}-${name}`);
-        expect(await page.evaluate(() => document.documentElement.scrollWidth <= innerWidth), name).toBe(true);
-        await expect(page.locator('b'), name).toHaveCount(0);
-      }
-    });
-
-    test('the first launch and the empty screens pass axe', async ({ app, page }) => {
-      await page.goto('/');
-      await app.tap('Start planning');
-      await expect(app.text('This can’t be left empty.')).toHaveCount(2);
-      await expectSound(page, `${look.name}-empty-onboarding`);
-      await app.onboard();
-      for (const tab of ['Home', 'Accounts', 'Activity', 'Plan'] as const) {
-        await app.tab(tab);
-        await expectSound(page, `${look.name}-empty-${tab}`);
-      }
-    });
+inEachLook((look) => {
+  test('every screen opens by its address, fits the window and passes axe', async ({ app, page }) => {
+    test.slow();
+    await app.restore(look.file, SAMPLE_TODAY['six-months']);
+    for (const [name, address, act] of STOPS) {
+      await page.goto(address);
+      await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+      await act?.(app);
+      await expectSound(page, `${look.name}-${name}`);
+    }
   });
-}
+
+  test('the first launch and the empty screens pass axe', async ({ app, page }) => {
+    await page.goto('/');
+    await app.tap('Start planning');
+    await expect(app.text('This can’t be left empty.')).toHaveCount(2);
+    await expectSound(page, `${look.name}-empty-onboarding`);
+    await app.onboard();
+    for (const tab of ['Home', 'Accounts', 'Activity', 'Plan'] as const) {
+      await app.tab(tab);
+      await expectSound(page, `${look.name}-empty-${tab}`);
+    }
+  });
+});
+
+const GOAL_AND_REVIEW_SCREENS = {
+  '/goal?id=trip': 'Autumn trip',
+  '/goal-form?id=trip': 'Edit goal',
+  '/goal-entry?id=g1': 'Contribution',
+  '/goal-entry-form?goalId=trip': 'Add entry',
+  '/upcoming?view=items': 'Upcoming',
+  '/recurring?id=rent': 'Rent',
+  '/recurring-form?id=rent': 'Edit recurring item',
+  '/recurring-projection': 'Projected balances',
+};
+
+test('goal and review screens survive a reload, and Back then leads Home', async ({ app, page }) => {
+  await app.restoreSample('six-months');
+  for (const [address, title] of Object.entries(GOAL_AND_REVIEW_SCREENS)) {
+    await page.goto(address);
+    await expect(app.heading(title)).toBeVisible();
+    await page.reload();
+    await expect(app.heading(title)).toBeVisible();
+    await app.tap('Back');
+    await expect(app.id('net-worth'), address).toBeVisible();
+  }
+});
 
 test('Back leads into the app from every screen that was opened by its address', async ({ app, page }) => {
   await app.restoreSample('six-months');
@@ -116,4 +114,13 @@ test('Back leads into the app from every screen that was opened by its address',
     await app.tap('Back');
     await expect(page.getByRole('tab', { name: 'Home' }), address).toBeVisible();
   }
+});
+
+test('an unknown address says so, and leads Home', async ({ app, page }) => {
+  await app.restoreSample('starter');
+  await page.goto('/nowhere');
+  await expect(app.heading('No such page')).toBeVisible();
+  await expectSound(page, 'unknown-address');
+  await app.tap(/Home/);
+  await expect(app.id('net-worth')).toBeVisible();
 });

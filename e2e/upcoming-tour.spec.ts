@@ -1,8 +1,9 @@
 import { sampleFile, SAMPLE_TODAY, type App } from './support/app';
+import { inEachLook } from './support/looks';
 import { expect, expectSound, test } from './support/test';
 
 async function tour(app: App, look: string) {
-  const check = (name: string) => expectSound(app.page, `upcoming-${look}-${name}`);
+  const check = (name: string) => expectSound(app.page, `${look}-upcoming-${name}`);
   await app.tap('Review');
   await check('review');
   await app.id('occurrence').first().click();
@@ -31,41 +32,29 @@ async function tour(app: App, look: string) {
   await check('items');
 }
 
-test('every screen and sheet is sound', async ({ app }) => {
-  await app.restoreSample('six-months');
-  await tour(app, 'light');
-});
-
-test.describe('on a small phone in the dark', () => {
-  test.use({ viewport: { width: 320, height: 640 }, colorScheme: 'dark' });
-
-  test('they hold long names and twelve-digit yen', async ({ app }) => {
-    const file = sampleFile('six-months');
-    Object.assign(file.household, { currency: 'JPY', partnerAName: 'The first partner, with a very long name' });
-    file.accounts[0].name = 'Joint checking at the credit union, no 2';
-    for (const item of file.recurring.filter(({ id }: { id: string }) => ['veg', 'payoff', 'film'].includes(id)))
-      Object.assign(item, { name: `${item.name} with the longest of names`, amount: 987_654_321_098 });
+inEachLook(({ name, file }) => {
+  test('every screen and sheet is sound', async ({ app }) => {
     await app.restore(file, SAMPLE_TODAY['six-months']);
-    await tour(app, 'dark');
+    await tour(app, name);
   });
-});
 
-test('an empty plan says what to do next', async ({ app, page }) => {
-  await app.onboard();
-  await app.tap('Review');
-  for (const [view, text] of [
-    ['Calendar', 'Nothing is due in this month.'],
-    ['All items', 'No recurring items yet.'],
-    ['Review', 'Nothing is coming up.'],
-  ] as const) {
-    await app.choose(view);
-    await expect(app.text(text).last()).toBeVisible();
-    await expectSound(page, `upcoming-empty-${view.replace(' ', '-')}`);
-  }
-  await app.tap('Add recurring item');
-  await expectSound(page, 'upcoming-empty-form');
-  await app.tap('Add your first account');
-  await expect(app.field('Opening balance')).toBeVisible();
+  test('an empty plan says what to do next', async ({ app, page }) => {
+    await app.onboard();
+    await app.tap('Review');
+    for (const [view, text] of [
+      ['Calendar', 'Nothing is due in this month.'],
+      ['All items', 'No recurring items yet.'],
+      ['Review', 'Nothing is coming up.'],
+    ] as const) {
+      await app.choose(view);
+      await expect(app.text(text).last()).toBeVisible();
+      await expectSound(page, `${name}-empty-upcoming-${view.replace(' ', '-')}`);
+    }
+    await app.tap('Add recurring item');
+    await expectSound(page, `${name}-empty-upcoming-form`);
+    await app.tap('Add your first account');
+    await expect(app.field('Opening balance')).toBeVisible();
+  });
 });
 
 test('500 items on a few days draw only the rows in view', async ({ app, page }) => {

@@ -128,9 +128,9 @@ test('the projection states each lowest point, and Home mentions one below zero'
   const file = sampleFile('starter');
   file.recurring.find(({ id }: { id: string }) => id === 'rent').amount = 770255;
   await app.restore(file, SAMPLE_TODAY.starter);
-  await expect(app.id('below-zero')).toContainText('Joint checking goes below zero. Lowest: −$300.00 on Feb 1');
+  await expect(app.id('below-zero')).toContainText('Joint checking goes below zero. Lowest: −\u2060$300.00 on Feb 1');
   await app.tap('Review');
-  await expect(app.id('lowest')).toContainText('Lowest: −$300.00 on Feb 1');
+  await expect(app.id('lowest')).toContainText('Lowest: −\u2060$300.00 on Feb 1');
   await app.id('lowest').click();
   await expect(app.text('Counts listed items and entries already made')).toBeVisible();
   const charts = app.id('projection');

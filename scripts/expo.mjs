@@ -27,6 +27,8 @@ function copyPageToRoutes(folder) {
     if (file.endsWith('.tsx') && route && !/[_+]/.test(route))
       cpSync(join(folder, 'index.html'), join(folder, route, 'index.html'));
   }
+  // Most static servers answer any other address with this one.
+  cpSync(join(folder, 'index.html'), join(folder, '404.html'));
 }
 
 if (command === 'web') {

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import { App } from './app';
+import { brokenFigures } from './figures';
 
 export { expect };
 
@@ -17,7 +18,10 @@ export const test = base.extend<{ app: App }>({
   },
 });
 
-/** No serious axe violation. With SHOTS set to a folder, it also saves a picture there under `name`. */
+/**
+ * The screen fits the window, every amount is whole, no name became markup, and axe finds nothing serious.
+ * With SHOTS set to a folder, it also saves a picture there under `name`.
+ */
 export async function expectSound(page: Page, name: string) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   if (process.env.SHOTS) {
@@ -27,4 +31,7 @@ export async function expectSound(page: Page, name: string) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect.soft(serious.map(({ id, nodes }) => `${name}: ${id}: ${nodes[0]?.html.slice(0, 300)}`)).toEqual([]);
+  expect.soft(await page.evaluate(brokenFigures), name).toEqual([]);
+  expect(await page.evaluate(() => document.documentElement.scrollWidth <= innerWidth), name).toBe(true);
+  await expect(page.locator('b'), name).toHaveCount(0);
 }

@@ -66,6 +66,7 @@ export function AmountField<Draft extends FieldValues>({
     >
       <Input
         {...input}
+        figure
         ref={ref}
         aria-label={label}
         prefix={money.symbol}

@@ -43,7 +43,7 @@ export function Opener({
         style={inputBox(usePalette(), invalid)}
       >
         {leading}
-        <Text variant="row" ink={text ? 'strong' : 'muted'} numberOfLines={2} grow>
+        <Text variant="row" ink={text ? 'strong' : 'muted'} numberOfLines={2} grow style={{ paddingVertical: 6 }}>
           {text ?? placeholder}
         </Text>
         <Icon name={icon} />

@@ -32,7 +32,7 @@ export function GoalRing({ standing: { goal, percent }, size, children }: GoalRi
       spoken={t('goals.percentSaved', { percent })}
     >
       {children}
-      <Text variant="title" allowFontScaling={false} style={{ fontSize: size * 0.21, lineHeight: size * 0.26 }}>
+      <Text variant="title" style={{ fontSize: size * 0.21, lineHeight: size * 0.26 }}>
         {t('goals.percent', { percent })}
       </Text>
     </Ring>

@@ -65,7 +65,7 @@ function ClosestLine({ line, figures }: { line: CategoryLine; figures: CycleFigu
             <Text variant="row" style={{ flexShrink: 1 }}>
               {categoryName(line.category)}
             </Text>
-            <Text variant="strong" ink={shortfallInk(line.remaining)}>
+            <Text variant="strong" ink={shortfallInk(line.remaining)} style={{ flexShrink: 1 }}>
               {remainderText(line, money)}
             </Text>
           </Row>

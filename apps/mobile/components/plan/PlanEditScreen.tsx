@@ -2,7 +2,7 @@ import { planDraft, setPlannedAmounts, sumOf, type Day, type PlanDraft, type Pla
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AmountField, isAmount } from '@/components/form/AmountField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { CategoryDisc } from '@/components/shared/CategoryDisc';
@@ -13,6 +13,7 @@ import { EmptyBox } from '@/components/ui/Notice';
 import { AbsentScreen } from '@/components/ui/Screen';
 import { Column, Row } from '@/components/ui/Stacks';
 import { Text } from '@/components/ui/Text';
+import { useTextScale } from '@/components/ui/text-scale';
 import { useDraft, type DraftForm } from '@/hooks/forms';
 import { useHousehold } from '@/hooks/household';
 import { dayIfValid, useRouteQuery } from '@/hooks/navigation';
@@ -46,8 +47,7 @@ function AmountRow({
   row: WorksheetRow;
 }): ReactElement {
   const { money } = useHousehold();
-  const isLong =
-    money.editable(Math.max(now.planned, last.planned)).length * useWindowDimensions().fontScale > DIGITS_BESIDE_NAME;
+  const isLong = money.editable(Math.max(now.planned, last.planned)).length * useTextScale() > DIGITS_BESIDE_NAME;
   return (
     <Column gap={2} testID="plan-row" style={{ padding: 12 }}>
       <Row gap={10} wrap>
@@ -130,7 +130,7 @@ function PlanEditor({ worksheet, day }: { worksheet: PlanWorksheet; day?: Day })
         <ListRow
           title={spanText(cycle, today)}
           details={[t('plan.editor.cycleSettings')]}
-          onPress={() => router.push('/pay-cycle')}
+          onPress={() => router.navigate('/pay-cycle')}
         />
       </RowsCard>
       <CopyButton form={form} day={day} />
@@ -144,7 +144,7 @@ function PlanEditor({ worksheet, day }: { worksheet: PlanWorksheet; day?: Day })
           })}
         </RowsCard>
       )}
-      <Button look="link" icon="tags" label={t('plan.editor.manage')} onPress={() => router.push('/categories')} />
+      <Button look="link" icon="tags" label={t('plan.editor.manage')} onPress={() => router.navigate('/categories')} />
     </FormScreen>
   );
 }

@@ -50,7 +50,7 @@ export function TrendChart({
               {column(planned, tones.neutral.bar)}
               {column(spent, tones[spent > planned ? 'over' : 'primary'].bar)}
             </Row>
-            <Text variant={position === trend.length - 1 ? 'badge' : 'caption'} center maxFontSizeMultiplier={1.2}>
+            <Text variant={position === trend.length - 1 ? 'badge' : 'caption'} center mostScale={1.2}>
               {monthDayText(cycle.start)}
             </Text>
           </Touch>

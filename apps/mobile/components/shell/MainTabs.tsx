@@ -44,7 +44,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
                 style={styles.tab}
               >
                 <Icon name={TAB_ICONS[name]} size={20} ink={ink} />
-                <Text variant={selected ? 'badge' : 'caption'} ink={ink} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                <Text variant={selected ? 'badge' : 'caption'} ink={ink} numberOfLines={1} mostScale={1.1}>
                   {t(`shell.tab.${name}`)}
                 </Text>
               </Touch>

@@ -78,8 +78,8 @@ interface SectionProps {
 export function Section({ title, aside, children, testID }: SectionProps): ReactElement {
   return (
     <Column gap={8} testID={testID}>
-      <Row style={styles.heading}>
-        <Text variant="label" role="heading" aria-level={2} grow>
+      <Row spread wrap style={styles.heading}>
+        <Text variant="label" role="heading" aria-level={2} style={styles.title}>
           {title}
         </Text>
         {aside ? <View style={styles.aside}>{aside}</View> : null}
@@ -96,7 +96,8 @@ const styles = StyleSheet.create({
   slice: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  heading: { minHeight: 28, marginTop: 4 },
+  heading: { minHeight: 28, marginTop: 4, alignContent: 'center' },
+  title: { flexShrink: 1, textAlign: 'left' },
   // A link keeps its full touch target without making the heading taller.
   aside: { marginVertical: -8 },
 });

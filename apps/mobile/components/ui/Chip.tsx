@@ -94,7 +94,7 @@ export function FilterChip<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: 240 },
+  target: { justifyContent: 'center', maxWidth: 240, paddingVertical: 4 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,15 +1,19 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps, type ViewStyle } from 'react-native';
 import { FONTS, RADIUS, TOUCH, usePalette, type Theme } from '@/constants/theme';
+import { useLockState } from '@/hooks/lock-state';
 import { t } from '@/locales/i18n';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { MOST_SCALE, useFittedSize, useTextScale } from './text-scale';
 
 export interface InputProps extends TextInputProps {
   icon?: IconName;
   prefix?: string;
   invalid?: boolean;
   large?: boolean;
+  /** Its text shrinks to stay whole. */
+  figure?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -18,9 +22,21 @@ export function inputBox(theme: Theme, invalid = false): ViewStyle[] {
   return [styles.box, { backgroundColor: theme.card, borderColor: invalid ? theme.tones.over.bar : theme.inputBorder }];
 }
 
-export function Input({ icon, prefix, invalid, large, onFocus, onBlur, ...props }: InputProps): ReactElement {
+export function Input({
+  icon,
+  prefix,
+  invalid,
+  large,
+  figure,
+  autoFocus,
+  onFocus,
+  onBlur,
+  ...props
+}: InputProps): ReactElement {
   const theme = usePalette();
   const [focused, setFocused] = useState(false);
+  const wanted = (large ? 26 : 16) * useTextScale(large ? MOST_SCALE.title : undefined);
+  const [fontSize, measure] = useFittedSize((figure && props.value) || '', wanted);
   const ring = invalid ? theme.tones.over.bar : theme.ink.link;
   return (
     <View style={[inputBox(theme, invalid), focused && { borderColor: ring, boxShadow: `0 0 0 1px ${ring}` }]}>
@@ -32,6 +48,10 @@ export function Input({ icon, prefix, invalid, large, onFocus, onBlur, ...props 
       ) : null}
       <TextInput
         {...props}
+        // A form opened by a link waits behind the lock screen, and must not raise the keyboard over it.
+        autoFocus={autoFocus && !useLockState.getState().locked}
+        allowFontScaling={false}
+        onLayout={figure ? measure : undefined}
         aria-invalid={invalid}
         placeholderTextColor={theme.ink.muted}
         onFocus={(event) => {
@@ -42,7 +62,7 @@ export function Input({ icon, prefix, invalid, large, onFocus, onBlur, ...props 
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.text, { color: theme.ink.strong }, large && styles.large]}
+        style={[styles.text, { fontSize, color: theme.ink.strong }, large && styles.large]}
       />
     </View>
   );
@@ -82,9 +102,8 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     paddingVertical: 10,
     fontFamily: FONTS.regular,
-    fontSize: 16,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  large: { fontFamily: FONTS.bold, fontSize: 26 },
+  large: { fontFamily: FONTS.bold },
 });

@@ -6,6 +6,7 @@ import { usePalette, type Tone } from '@/constants/theme';
 import { dayText } from '@/locales/dates';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
+import { MOST_SCALE } from './text-scale';
 
 export interface ChartPoint {
   date: Day;
@@ -66,9 +67,13 @@ export function LineChart({ points, span, today, guide, marked, spoken }: LineCh
         )}
       </View>
       <Row spread wrap>
-        <Text variant="caption">{dayText(span.start, today)}</Text>
-        <Text variant="caption">{`- - ${guide.label}`}</Text>
-        <Text variant="caption">{dayText(span.end, today)}</Text>
+        <Text variant="caption" mostScale={MOST_SCALE.bar}>
+          {dayText(span.start, today)}
+        </Text>
+        <Text variant="caption" mostScale={MOST_SCALE.bar}>{`- - ${guide.label}`}</Text>
+        <Text variant="caption" mostScale={MOST_SCALE.bar}>
+          {dayText(span.end, today)}
+        </Text>
       </Row>
     </Column>
   );

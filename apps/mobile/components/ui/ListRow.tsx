@@ -4,6 +4,7 @@ import { GUTTER, usePalette, type Ink, type Tone } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
+import { longestAmount, useTextScale } from './text-scale';
 import { Touch } from './Touch';
 
 interface ListRowProps {
@@ -23,8 +24,10 @@ interface ListRowProps {
   testID?: string;
 }
 
-/** Below this width for each character of the value, it would squeeze the title out and goes under it. */
+/** Below this width for each character of its longest amount, a row's value would squeeze the title out and goes under it. */
 const WIDTH_PER_FIGURE = 26;
+/** With large text, so does any value. */
+const LEAST_WIDTH = 280;
 
 export function ListRow({
   title,
@@ -39,9 +42,11 @@ export function ListRow({
   testID,
 }: ListRowProps): ReactElement {
   const theme = usePalette();
-  const { width, fontScale } = useWindowDimensions();
-  const stacked = (value?.length ?? 0) * WIDTH_PER_FIGURE * fontScale > width;
+  const { width } = useWindowDimensions();
+  const scale = useTextScale();
   const detail = details.filter(Boolean).join(' · ');
+  const figures = Math.max(value?.length ?? 0, longestAmount(detail));
+  const stacked = value !== undefined && Math.max(figures * WIDTH_PER_FIGURE, LEAST_WIDTH) * scale > width;
   const end = (value !== undefined || trailing) && (
     <Column gap={2} style={stacked ? styles.under : styles.end}>
       {value !== undefined && (

@@ -65,7 +65,7 @@ export function MonthGrid({
         <Text
           variant={day === selected || day === today ? 'strong' : 'body'}
           ink={day === today ? 'primary' : 'strong'}
-          maxFontSizeMultiplier={1.5}
+          mostScale={1.5}
         >
           {dayOfMonth(day)}
         </Text>
@@ -94,14 +94,7 @@ export function MonthGrid({
         {weeks[1]?.map(
           (day) =>
             day && (
-              <Text
-                key={day}
-                variant="caption"
-                center
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
-                style={styles.cell}
-              >
+              <Text key={day} variant="caption" center numberOfLines={1} mostScale={1.3} style={styles.cell}>
                 {weekdayText(day)}
               </Text>
             ),

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { usePalette } from '@/constants/theme';
 import { useLockState } from '@/hooks/lock-state';
 import { PrivacyCover } from './PrivacyCover';
+import { MOST_SCALE, MostScaleContext } from './text-scale';
 import { ToastHost } from './toasts';
 
 interface OverlayProps {
@@ -24,7 +25,7 @@ export function Overlay({ title, onClose, children }: OverlayProps): ReactElemen
       <GestureHandlerRootView style={[styles.fill, { backgroundColor }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <Pressable style={StyleSheet.absoluteFill} onPress={onClose} accessible={false} tabIndex={-1} />
-          {children}
+          <MostScaleContext value={MOST_SCALE.body}>{children}</MostScaleContext>
         </KeyboardAvoidingView>
         <ToastHost />
         <PrivacyCover />

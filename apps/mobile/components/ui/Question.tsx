@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GUTTER, RADIUS } from '@/constants/theme';
 import { t } from '@/locales/i18n';
 import { Button } from './Button';
@@ -27,10 +27,12 @@ function QuestionDialog({ question, onClose }: { question: Question; onClose(): 
     <Overlay title={question.title} onClose={onClose}>
       <View style={styles.middle}>
         <Card style={styles.dialog}>
-          <Text variant="heading" role="heading" aria-level={2}>
-            {question.title}
-          </Text>
-          <Text>{question.text}</Text>
+          <ScrollView tabIndex={0} style={styles.words} contentContainerStyle={styles.spaced}>
+            <Text variant="heading" role="heading" aria-level={2}>
+              {question.title}
+            </Text>
+            <Text>{question.text}</Text>
+          </ScrollView>
           <Row wrap>
             <Button look="outline" grow label={question.cancel ?? t('common.cancel')} onPress={onClose} />
             <Button look={question.destructive ? 'destroy' : 'solid'} grow label={question.confirm} onPress={confirm} />
@@ -49,5 +51,7 @@ export function useQuestion(): [dialog: ReactElement | null, ask: (question: Que
 
 const styles = StyleSheet.create({
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: GUTTER, pointerEvents: 'box-none' },
-  dialog: { width: '100%', maxWidth: 400, borderRadius: RADIUS.sheet, padding: 20 },
+  dialog: { width: '100%', maxWidth: 400, maxHeight: '90%', borderRadius: RADIUS.sheet, padding: 20 },
+  words: { flexGrow: 0 },
+  spaced: { gap: 12 },
 });

@@ -8,6 +8,7 @@ import { ADD_CLEARANCE, AddButton, IconButton } from './Button';
 import { EmptyBox, Skeleton } from './Notice';
 import { Column, Row } from './Stacks';
 import { Text } from './Text';
+import { MOST_SCALE, MostScaleContext } from './text-scale';
 import { VirtualList, type VirtualListProps } from './VirtualList';
 
 export interface FrameProps {
@@ -53,25 +54,27 @@ export function Frame({
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles.column]}>
-        <Row gap={0} style={[styles.header, kind === 'pushed' && styles.headerWithBack]}>
-          {kind === 'pushed' && <IconButton icon="angle-left" label={t('common.back')} onPress={onBack} />}
-          <Text variant="title" role="heading" aria-level={1} numberOfLines={2} grow>
-            {title}
-          </Text>
-          {actions}
-        </Row>
-        {pinned ? (
-          <Column gap={4} style={styles.pinned}>
-            {pinned}
-          </Column>
-        ) : null}
+        <MostScaleContext value={MOST_SCALE.bar}>
+          <Row gap={0} style={[styles.header, kind === 'pushed' && styles.headerWithBack]}>
+            {kind === 'pushed' && <IconButton icon="angle-left" label={t('common.back')} onPress={onBack} />}
+            <Text variant="title" role="heading" aria-level={1} numberOfLines={2} grow>
+              {title}
+            </Text>
+            {actions}
+          </Row>
+          {pinned ? (
+            <Column gap={4} style={styles.pinned}>
+              {pinned}
+            </Column>
+          ) : null}
+        </MostScaleContext>
         <View style={styles.fill}>
           {children}
           {add && <AddButton {...add} />}
         </View>
         {footer ? (
           <Column gap={8} style={[styles.footer, { borderColor: theme.border }]}>
-            {footer}
+            <MostScaleContext value={MOST_SCALE.bar}>{footer}</MostScaleContext>
           </Column>
         ) : null}
       </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADIUS, usePalette } from '@/constants/theme';
 import type { Option } from './OptionSheet';
 import { Text } from './Text';
+import { useTextScale } from './text-scale';
 import { Touch } from './Touch';
 
 interface SegmentedProps<Value> {
@@ -15,6 +16,8 @@ interface SegmentedProps<Value> {
 /** Two to four short choices side by side. */
 export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactElement {
   const theme = usePalette();
+  // With large text, each takes the width of its label and they may wrap, so that no word is broken.
+  const width = useTextScale() > 1 ? styles.asWideAsLabel : styles.equal;
   return (
     <View
       role="radiogroup"
@@ -30,7 +33,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             aria-checked={selected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, selected && { backgroundColor: theme.solid }]}
+            style={[styles.segment, width, selected && { backgroundColor: theme.solid }]}
           >
             <Text variant="strong" ink={selected ? 'onSolid' : 'body'} center numberOfLines={2}>
               {option.label}
@@ -43,6 +46,8 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS.card },
-  segment: { flex: 1, minWidth: 0, justifyContent: 'center', paddingHorizontal: 4, borderRadius: RADIUS.card - 1 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderWidth: 1, borderRadius: RADIUS.card },
+  segment: { justifyContent: 'center', borderRadius: RADIUS.card - 1 },
+  equal: { flex: 1, minWidth: 0, paddingHorizontal: 4 },
+  asWideAsLabel: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 8 },
 });

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
-import { Text as NativeText, StyleSheet, useWindowDimensions, View, type TextProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, View, type TextProps } from 'react-native';
 import { FONTS, inkColor, usePalette, type Ink } from '@/constants/theme';
+import { MOST_SCALE, scaleForAmounts, useFittedSize, useTextScale } from './text-scale';
 
-const variants = StyleSheet.create({
+const VARIANTS = {
   title: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
   row: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
@@ -11,9 +12,15 @@ const variants = StyleSheet.create({
   caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 17 },
   badge: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16 },
   label: { fontFamily: FONTS.semibold, fontSize: 12, lineHeight: 16, letterSpacing: 0.5, textTransform: 'uppercase' },
-});
+} as const;
+const variants = StyleSheet.create({ ...VARIANTS });
 
-export type TextVariant = keyof typeof variants;
+export type TextVariant = keyof typeof VARIANTS;
+
+/** A line may break between a sign and a currency symbol, which would leave a debt looking like a credit. */
+function withSignsJoined(text: string): string {
+  return text.replace(/ [−+](?=\p{Sc})/gu, '$&\u2060');
+}
 
 const USUAL_INK: Partial<Record<TextVariant, Ink>> = { body: 'body', caption: 'muted', label: 'muted' };
 
@@ -23,20 +30,40 @@ export interface StyledTextProps extends TextProps {
   center?: boolean;
   /** Takes the spare width of its row, and wraps inside it. */
   grow?: boolean;
+  /** How far it follows the system's text size. */
+  mostScale?: number;
 }
 
-export function Text({ variant = 'body', ink, center, grow, style, ...props }: StyledTextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  ink,
+  center,
+  grow,
+  mostScale = variant === 'title' ? MOST_SCALE.title : undefined,
+  numberOfLines,
+  style,
+  children,
+  ...props
+}: StyledTextProps): ReactElement {
   const color = inkColor(usePalette(), ink ?? USUAL_INK[variant] ?? 'strong');
+  const { fontSize, lineHeight } = VARIANTS[variant];
+  const text = typeof children === 'string' ? withSignsJoined(children) : null;
+  const scale = scaleForAmounts(useTextScale(mostScale), text ?? '', fontSize);
+  const scaled = scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
     <NativeText
       {...props}
-      style={[variants[variant], { color }, center && styles.center, grow && styles.grow, style]}
-    />
+      allowFontScaling={false}
+      // Larger text gets more lines, so that no more of it is cut.
+      numberOfLines={
+        numberOfLines && numberOfLines > 1 ? Math.floor(numberOfLines * Math.max(1, scale)) : numberOfLines
+      }
+      style={[variants[variant], { color }, scaled, center && styles.center, grow && styles.grow, style]}
+    >
+      {text ?? children}
+    </NativeText>
   );
 }
-
-/** The average width of Inter's bold figures and separators, as a share of the font size. */
-const FIGURE_WIDTH = 0.64;
 
 interface FigureProps {
   children: string;
@@ -47,17 +74,14 @@ interface FigureProps {
 
 /** A large number that shrinks to fit its line, since a cut or wrapped amount would misread. */
 export function Figure({ children, size = 20, ink = 'strong', center }: FigureProps): ReactElement {
-  const [width, setWidth] = useState(Infinity);
-  const wanted = size * useWindowDimensions().fontScale;
-  const fontSize = Math.min(wanted, width / (children.length * FIGURE_WIDTH));
+  const wanted = size * useTextScale(MOST_SCALE.title);
+  const [fontSize, measure] = useFittedSize(children, wanted);
   return (
-    // A hidden screen measures zero.
-    <View style={styles.line} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}>
+    <View style={styles.line} onLayout={measure}>
       <Text
         ink={ink}
         center={center}
         numberOfLines={1}
-        allowFontScaling={false}
         style={[styles.figure, { fontSize, lineHeight: wanted * 1.25 }]}
       >
         {children}

@@ -4,6 +4,7 @@ import type { Ink } from '@/constants/theme';
 import { Card } from './Card';
 import { Row } from './Stacks';
 import { Figure, Text } from './Text';
+import { longestAmount, useTextScale } from './text-scale';
 
 interface TileProps {
   label: string;
@@ -20,12 +21,16 @@ interface TileProps {
 
 /** The least room for each character of a figure. */
 const LEGIBLE_WIDTH = 9;
+/** A label needs as much room as a figure this long. */
+const LABEL_FIGURES = 11;
 const PADDING = 12;
 
 export function Tile({ label, value, note, ink, lead, wide, ...props }: TileProps): ReactElement {
   // A figure that would be too small to read in half a row takes a whole one.
-  const { width, fontScale } = useWindowDimensions();
-  const minWidth = Math.min(width * 0.6, value.length * LEGIBLE_WIDTH * fontScale + 2 * PADDING);
+  const { width } = useWindowDimensions();
+  const scale = useTextScale();
+  const figures = Math.max(value.length, longestAmount(note ?? ''), LABEL_FIGURES);
+  const minWidth = Math.min(width * 0.6, figures * LEGIBLE_WIDTH * scale + 2 * PADDING);
   const quiet = lead ? 'body' : 'muted';
   return (
     <Card

@@ -8,7 +8,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactElement {
     <FlatList
       {...(props as FlatListProps<Item>)}
       initialNumToRender={14}
-      windowSize={7}
+      windowSize={5}
       maxToRenderPerBatch={20}
       updateCellsBatchingPeriod={16}
       tabIndex={0}

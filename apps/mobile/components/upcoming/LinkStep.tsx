@@ -20,8 +20,8 @@ export function LinkStep({ occurrence, onDone }: { occurrence: Occurrence; onDon
   const candidates = useLinkCandidates(key);
   return (
     <>
-      <Row>
-        <Text grow>
+      <Row wrap>
+        <Text grow style={{ minWidth: 200 }}>
           {t('upcoming.occurrence.linkHint', {
             amount: money.show(occurrence.amount),
             date: dayText(occurrence.due, today),
