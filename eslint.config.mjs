@@ -28,6 +28,15 @@ export default defineConfig(
   },
   { files: ['apps/mobile/**/*.{ts,tsx}'], ignores: TESTS, ...reactHooks.configs.flat.recommended },
   {
+    files: ['apps/mobile/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'A double tap would open the screen twice: use navigate.' },
+      ],
+    },
+  },
+  {
     files: ['packages/core/src/**'],
     ignores: TESTS,
     rules: {

@@ -166,6 +166,19 @@ test('a sixth item on the free tier opens the Upgrade sheet', async ({ app }) =>
   await expect(app.field('Name')).toHaveCount(0);
 });
 
+test('at the transaction limit, Record now opens the Upgrade sheet over the occurrence', async ({ app }) => {
+  const file = sampleFile('starter');
+  const active = file.transactions.filter(({ status }: { status: string }) => status === 'active');
+  for (let count = active.length; count < 150; count++)
+    file.transactions.push({ ...active[0], id: `filler-${count}`, recurringId: null, occurrenceDate: null });
+  await app.restore(file, SAMPLE_TODAY.starter, { free: true });
+  await app.id('occurrence').first().click();
+  await app.tap('Record now');
+  await expect(app.dialog).toContainText('the limit of 150 is reached');
+  await app.tap('Close');
+  await expect(app.button('Record now')).toBeVisible();
+});
+
 test('reminders follow every change, and permission is asked once', async ({ app, page }) => {
   await app.onboard();
   await app.addAccount('Checking', '100');

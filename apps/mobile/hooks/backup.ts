@@ -10,13 +10,14 @@ import {
   type Progress,
   type RestoreLoss,
 } from '@planner/core';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { showFailure } from '@/components/ui/toasts';
 import { failureText, fileRefusalText } from '@/locales/refusals';
 import { clearCachedFiles, handOverFile, pickFile } from '@/platform/files';
 import { clearActivityFilter } from './activity';
 import { saveDeviceSetting } from './device';
 import { useLockActions } from './lock';
+import { useOneAtATime } from './one-at-a-time';
 import { FEED_KEY, useRuntime } from './runtime';
 import { useAskToRemind } from './upcoming';
 
@@ -32,8 +33,8 @@ function drawn(show: (share: number) => void): Progress {
 export function useExport(): { share: number | null; start(): Promise<void> } {
   const { planner } = useRuntime();
   const [share, setShare] = useState<number | null>(null);
-  const start = async (): Promise<void> => {
-    if (share !== null) return;
+  const alone = useOneAtATime();
+  const exportPlan = async (): Promise<void> => {
     setShare(0);
     try {
       const { today, now, parts } = await planner.read(async (scope) => ({
@@ -47,7 +48,7 @@ export function useExport(): { share: number | null; start(): Promise<void> } {
     }
     setShare(null);
   };
-  return { share, start };
+  return { share, start: () => alone(exportPlan) };
 }
 
 /** After the whole plan is replaced, nothing remembered of the old one may show. */
@@ -116,17 +117,15 @@ export function useErase(): () => Promise<void> {
   const { planner } = useRuntime();
   const { storeLock } = useLockActions();
   const freshStart = useFreshStart();
-  const busy = useRef(false);
-  return async () => {
-    if (busy.current) return;
-    busy.current = true;
-    try {
-      await clearCachedFiles();
-      await planner.erase();
-      await Promise.all([storeLock(false), saveDeviceSetting('lastExportAt', null)]).finally(freshStart);
-    } catch (error) {
-      showFailure(error);
-    }
-    busy.current = false;
-  };
+  const alone = useOneAtATime();
+  return () =>
+    alone(async () => {
+      try {
+        await clearCachedFiles();
+        await planner.erase();
+        await Promise.all([storeLock(false), saveDeviceSetting('lastExportAt', null)]).finally(freshStart);
+      } catch (error) {
+        showFailure(error);
+      }
+    });
 }

@@ -86,13 +86,13 @@ export function closeOccurrence(): void {
 }
 
 export function openItem(id: Id): void {
-  router.push({ pathname: '/recurring', params: { id } });
+  router.navigate({ pathname: '/recurring', params: { id } });
 }
 
 /** Returns the function that opens the form for a new item, starting on `start` or today. */
 export function useNewItem(): (start?: Day) => void {
   const whenRoom = useWhenRoomFor('recurring');
-  return (start) => whenRoom(() => router.push({ pathname: '/recurring-form', params: start ? { start } : {} }));
+  return (start) => whenRoom(() => router.navigate({ pathname: '/recurring-form', params: start ? { start } : {} }));
 }
 
 /** Returns the function that asks for permission to notify, then schedules what the answer allows. */

@@ -1,9 +1,10 @@
 // The one write path of the screens.
 import { Refusal, type Job, type Limited } from '@planner/core';
-import { useContext, useRef } from 'react';
+import { useContext } from 'react';
 import { showFailure } from '@/components/ui/toasts';
 import { HouseholdContext } from './household';
 import { openUpgradeSheet } from './limits';
+import { useOneAtATime } from './one-at-a-time';
 import { useRuntime } from './runtime';
 
 export interface AttemptOptions<Result> {
@@ -20,21 +21,18 @@ export type Attempt = <Result>(change: Job<Result>, options?: AttemptOptions<Res
 export function useAttempt(): Attempt {
   const { planner, refresh } = useRuntime();
   const money = useContext(HouseholdContext)?.money;
-  const busy = useRef(false);
+  const alone = useOneAtATime();
 
-  return async (change, { onDone, onRefused, housekeeping } = {}) => {
-    if (busy.current) return;
-    busy.current = true;
-    try {
-      const result = await (housekeeping ? planner.housekeep(change) : planner.write(change));
-      await refresh();
-      onDone?.(result);
-    } catch (error) {
-      if (!(error instanceof Refusal)) showFailure(error);
-      else if (error.problem === 'limitReached') openUpgradeSheet(error.detail.value as Limited);
-      else if (!onRefused?.(error)) showFailure(error, money);
-    } finally {
-      busy.current = false;
-    }
-  };
+  return (change, { onDone, onRefused, housekeeping } = {}) =>
+    alone(async () => {
+      try {
+        const result = await (housekeeping ? planner.housekeep(change) : planner.write(change));
+        await refresh();
+        onDone?.(result);
+      } catch (error) {
+        if (!(error instanceof Refusal)) showFailure(error);
+        else if (error.problem === 'limitReached') openUpgradeSheet(error.detail.value as Limited);
+        else if (!onRefused?.(error)) showFailure(error, money);
+      }
+    });
 }

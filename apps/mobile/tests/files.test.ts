@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { fill, install, launch, ownLifetime, sampleText, see, tap } from './support/app';
+import { fill, install, launch, ownLifetime, sampleText, see, tap, tapTwice } from './support/app';
 import { device } from './support/device';
 
 function offer(text: string) {
@@ -7,10 +7,10 @@ function offer(text: string) {
   device.files.set(device.pickedUri, text);
 }
 
-test('an export goes to the share sheet, and its copy is gone after the next launch', async () => {
+test('an export goes to the share sheet once, and its copy is gone after the next launch', async () => {
   await install();
   await launch('/settings');
-  await tap(/^Export/);
+  await tapTwice(/^Export/);
   expect(device.shared).toEqual(['cache/exports/household-2026-01-20.json']);
   expect(JSON.parse(device.files.get(device.shared[0])!).transactions).toHaveLength(56);
   await launch('/settings');

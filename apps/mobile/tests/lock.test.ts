@@ -25,6 +25,11 @@ describe('with the lock on', () => {
     expect(await see('$4,607.55')).toBeVisible();
   });
 
+  test('a form opened by a link raises no keyboard behind the lock screen', async () => {
+    await launch('/entry-form');
+    expect(screen.getByLabelText('Amount', { includeHiddenElements: true })).toHaveProp('autoFocus', false);
+  });
+
   test('cancelling, failing and a lockout all stay locked', async () => {
     await launch();
     const notAPasscodeProblem = Platform.OS === 'ios' ? 'not_enrolled' : 'not_available';

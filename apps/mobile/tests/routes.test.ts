@@ -1,5 +1,7 @@
-import { screen } from 'expo-router/testing-library';
-import { fill, install, launch, ownLifetime, see, tap } from './support/app';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
+import { fill, install, launch, ownLifetime, see, tap, tapTwice } from './support/app';
 import { device } from './support/device';
 
 test('a new household adds an account and an expense, and finds them after a restart', async () => {
@@ -41,6 +43,43 @@ test.each([
   await install();
   await launch(address);
   expect(await see(text)).toBeVisible();
+});
+
+test.each(['Add transaction', 'Settings'])('a double tap on %s opens one screen', async (button) => {
+  await install();
+  await launch();
+  await tapTwice(button);
+  expect(screen).not.toHavePathname('/');
+  await tap('Back');
+  expect(screen).toHavePathname('/');
+});
+
+test('the system’s Back goes to a receipt’s previous step, and asks before leaving the first', async () => {
+  await install();
+  await launch('/activity');
+  await tap('Enter receipt');
+  await fill({ Merchant: 'Shop' });
+  await tap('Next');
+  await see(/Step 2 of 4/);
+  await act(async () => router.back());
+  expect(await screen.findByLabelText('Merchant')).toHaveDisplayValue('Shop');
+  await act(async () => router.back());
+  expect(await see('Keep editing')).toBeVisible();
+});
+
+test('text follows the system’s size as it changes, up to twice the usual', async () => {
+  const window = Dimensions.get('window');
+  await install();
+  await launch('/categories');
+  for (const [fontScale, fontSize] of [
+    [1, 16],
+    [1.5, 24],
+    [3.5, 32],
+  ]) {
+    await act(async () => Dimensions.set({ window: { ...window, fontScale } }));
+    expect(await see('Groceries')).toHaveStyle({ fontSize });
+  }
+  await act(async () => Dimensions.set({ window }));
 });
 
 test('a failed write shows a toast and leaves the form filled, and saving again works', async () => {

@@ -86,7 +86,7 @@ export function AccountScreen(): ReactElement {
       <IconButton
         icon="pencil"
         label={t('accounts.edit')}
-        onPress={() => router.push({ pathname: '/account-form', params: { id } })}
+        onPress={() => router.navigate({ pathname: '/account-form', params: { id } })}
       />
     </>
   );

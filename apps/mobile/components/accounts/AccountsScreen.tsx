@@ -39,7 +39,7 @@ function AccountLine({ account }: { account: BalancedAccount }): ReactElement {
       value={value}
       valueInk={account.balance < 0 ? 'moneyOut' : 'strong'}
       trailing={label && <Text variant="caption">{label}</Text>}
-      onPress={() => router.push({ pathname: '/account', params: { id: account.id } })}
+      onPress={() => router.navigate({ pathname: '/account', params: { id: account.id } })}
     />
   );
 }

@@ -6,7 +6,7 @@ import { t } from '@/locales/i18n';
 
 export function useAddAccount(): () => void {
   const whenRoom = useWhenRoomFor('accounts');
-  return () => whenRoom(() => router.push('/account-form'));
+  return () => whenRoom(() => router.navigate('/account-form'));
 }
 
 export function NoAccounts({ text = t('accounts.empty') }: { text?: string }): ReactElement {

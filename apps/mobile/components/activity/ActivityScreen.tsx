@@ -92,7 +92,7 @@ export function ActivityScreen(): ReactElement {
           look="link"
           icon="file-text-o"
           label={t('receipt.start')}
-          onPress={() => whenRoom(() => router.push('/receipt'))}
+          onPress={() => whenRoom(() => router.navigate('/receipt'))}
         />
       }
       pinned={<ActivityFilters />}

@@ -36,7 +36,7 @@ function EntryActions({ entry: { id } }: { entry: EntryRecord }): ReactElement {
         look="outline"
         icon="pencil"
         label={t('common.correct')}
-        onPress={() => router.push({ pathname: '/entry-form', params: { corrects: id } })}
+        onPress={() => router.navigate({ pathname: '/entry-form', params: { corrects: id } })}
       />
       <Button grow look="danger" icon="ban" label={t('common.void')} onPress={confirmVoid} />
       {dialog}

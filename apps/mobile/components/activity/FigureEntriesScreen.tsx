@@ -14,7 +14,7 @@ import { EntryFeed } from './EntryFeed';
 type Narrowing = Pick<FeedFilter, 'figure' | 'type' | 'partner' | 'categoryId' | 'accountId'>;
 
 export function openEntriesBehind({ start, end }: DaySpan, narrowing: Narrowing): void {
-  router.push({ pathname: '/entries', params: { ...narrowing, from: start, to: end } });
+  router.navigate({ pathname: '/entries', params: { ...narrowing, from: start, to: end } });
 }
 
 /** The entries behind one figure of the plan. */

@@ -11,8 +11,14 @@ import { goBack } from '@/hooks/navigation';
 import { t } from '@/locales/i18n';
 import { catchBrowserBack, warnBeforeUnload } from '@/platform/window';
 
-/** Asks before typed changes are left behind. Returns the dialog to render, and the function that lifts the guard. */
-function useLeaveGuard<Draft extends FieldValues>(form: DraftForm<Draft>): [dialog: ReactNode, release: () => void] {
+/**
+ * Asks before typed changes are left behind, or with `stepBack`, turns the system's Back into a step within the form.
+ * Returns the dialog to render, and the function that lifts the guard.
+ */
+function useLeaveGuard<Draft extends FieldValues>(
+  form: DraftForm<Draft>,
+  stepBack?: () => void,
+): [dialog: ReactNode, release: () => void] {
   const navigation = useNavigation();
   const [dialog, ask] = useQuestion();
   const { isDirty } = useFormState({ control: form.control });
@@ -24,6 +30,7 @@ function useLeaveGuard<Draft extends FieldValues>(form: DraftForm<Draft>): [dial
   usePreventRemove(isDirty, ({ data }) => {
     const leave = (): void => navigation.dispatch(data.action);
     if (released.current) leave();
+    else if (stepBack) stepBack();
     else
       ask({
         title: t('common.discardTitle'),
@@ -58,7 +65,7 @@ export function FormScreen<Draft extends FieldValues, Result>({
   children,
   ...frame
 }: FormScreenProps<Draft, Result>): ReactElement {
-  const [dialog, release] = useLeaveGuard(form);
+  const [dialog, release] = useLeaveGuard(form, frame.onBack);
   const submit = useSubmit(form, save, (result) => {
     release();
     onSaved(result);

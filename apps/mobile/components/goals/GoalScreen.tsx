@@ -34,7 +34,7 @@ function Story({ story }: { story: GoalStory }): ReactElement {
           <IconButton
             icon="pencil"
             label={t('goals.edit')}
-            onPress={() => router.push({ pathname: '/goal-form', params: { id: goal.id } })}
+            onPress={() => router.navigate({ pathname: '/goal-form', params: { id: goal.id } })}
           />
           <GoalOptions goal={goal} />
         </>

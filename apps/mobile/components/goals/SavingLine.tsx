@@ -28,7 +28,7 @@ export function SavingLine({ entry }: { entry: GoalEntryRecord }): ReactElement 
       valueInk={directionInk(effect)}
       struck={!counts}
       trailing={!counts && <VersionBadge status={entry.status} />}
-      onPress={() => router.push({ pathname: '/goal-entry', params: { id: entry.id } })}
+      onPress={() => router.navigate({ pathname: '/goal-entry', params: { id: entry.id } })}
     />
   );
 }

@@ -3,15 +3,15 @@ import { router } from 'expo-router';
 import { useWhenRoomFor } from '@/hooks/limits';
 
 export function openGoal(id: Id): void {
-  router.push({ pathname: '/goal', params: { id } });
+  router.navigate({ pathname: '/goal', params: { id } });
 }
 
 /** With `id`, the form corrects that entry. */
 export function openGoalEntryForm(params: { goalId: Id; id?: Id; kind?: GoalEntryRecord['kind'] }): void {
-  router.push({ pathname: '/goal-entry-form', params });
+  router.navigate({ pathname: '/goal-entry-form', params });
 }
 
 export function useOpenNewGoal(): () => void {
   const whenRoom = useWhenRoomFor('goals');
-  return () => whenRoom(() => router.push('/goal-form'));
+  return () => whenRoom(() => router.navigate('/goal-form'));
 }

@@ -25,9 +25,9 @@ export function HomeScreen(): ReactElement {
       <IconButton
         icon="calendar"
         label={t('home.calendar')}
-        onPress={() => router.push({ pathname: '/upcoming', params: { view: 'calendar' } })}
+        onPress={() => router.navigate({ pathname: '/upcoming', params: { view: 'calendar' } })}
       />
-      <IconButton icon="cog" label={t('settings.title')} onPress={() => router.push('/settings')} />
+      <IconButton icon="cog" label={t('settings.title')} onPress={() => router.navigate('/settings')} />
     </>
   );
   return (

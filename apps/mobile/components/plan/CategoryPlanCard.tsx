@@ -12,7 +12,7 @@ import { t } from '@/locales/i18n';
 import { GaugeBar, remainderText, StandingBadge } from './Gauge';
 
 export function openCategory(id: Id, day?: Day): void {
-  router.push({ pathname: '/category', params: day ? { id, day } : { id } });
+  router.navigate({ pathname: '/category', params: day ? { id, day } : { id } });
 }
 
 interface CategoryPlanCardProps {

@@ -31,7 +31,7 @@ export function OutsideSpent({
         ]}
         leading={<IconDisc name="flag" color={tones.good.bar} />}
         value={money.show(contributed)}
-        onPress={() => router.push({ pathname: '/goal', params: { id: goalId } })}
+        onPress={() => router.navigate({ pathname: '/goal', params: { id: goalId } })}
       />
     )),
     ...debtPayments.map(({ accountId, paid, due }) => (

@@ -10,7 +10,7 @@ import { t } from '@/locales/i18n';
 import { CopySheet } from './CopySheet';
 
 export function openPlanEditor(day?: Day): void {
-  router.push({ pathname: '/plan-edit', params: day && { day } });
+  router.navigate({ pathname: '/plan-edit', params: day && { day } });
 }
 
 /** Plans an unplanned cycle in two taps: the current one, or the one that holds `day`. */

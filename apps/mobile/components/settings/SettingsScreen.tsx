@@ -70,10 +70,10 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           title={t('settings.household')}
           details={[household.partnerAName, household.partnerBName, household.currency]}
-          onPress={() => router.push('/household')}
+          onPress={() => router.navigate('/household')}
         />
-        <ListRow title={t('plan.cycle.title')} onPress={() => router.push('/pay-cycle')} />
-        <ListRow title={t('plan.categories')} onPress={() => router.push('/categories')} />
+        <ListRow title={t('plan.cycle.title')} onPress={() => router.navigate('/pay-cycle')} />
+        <ListRow title={t('plan.categories')} onPress={() => router.navigate('/categories')} />
       </RowsCard>
       <Section title={t('settings.privacy')}>
         <LockToggle value={lockEnabled} onChange={switchLock} />
@@ -90,7 +90,7 @@ export function SettingsScreen(): ReactElement {
         </RowsCard>
       </Section>
       <RowsCard>
-        <ListRow title={t('settings.about')} onPress={() => router.push('/about')} />
+        <ListRow title={t('settings.about')} onPress={() => router.navigate('/about')} />
       </RowsCard>
       <EraseButton />
     </Screen>

@@ -72,7 +72,7 @@ export function EntryLine({ entry, accountId, categoryId, withDate, trailing, on
       valueInk={neutral ? 'body' : directionInk(effect)}
       struck={entry.status !== 'active'}
       trailing={entry.status === 'active' ? (trailing ?? who) : <VersionBadge status={entry.status} />}
-      onPress={onPress ?? (() => router.push({ pathname: '/entry', params: { id: entry.id } }))}
+      onPress={onPress ?? (() => router.navigate({ pathname: '/entry', params: { id: entry.id } }))}
     />
   );
 }

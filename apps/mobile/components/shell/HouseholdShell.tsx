@@ -11,9 +11,10 @@ function WithHousehold({ view }: { view: HouseholdView }): ReactElement {
   return (
     <HouseholdContext value={view}>
       <ScreenStack />
-      <OccurrenceHost />
+      <OccurrenceHost>
+        <UpgradeSheet />
+      </OccurrenceHost>
       <CelebrationHost />
-      <UpgradeSheet />
     </HouseholdContext>
   );
 }

@@ -25,7 +25,7 @@ function BelowZero({ belowZero: [deepest, ...others] }: Pick<UpcomingGlance, 'be
       testID="below-zero"
       tone="near"
       text={lines.join('\n')}
-      onPress={() => router.push('/recurring-projection')}
+      onPress={() => router.navigate('/recurring-projection')}
     />
   );
 }
@@ -33,7 +33,7 @@ function BelowZero({ belowZero: [deepest, ...others] }: Pick<UpcomingGlance, 'be
 export function HomeUpcoming(): ReactElement {
   const glance = useUpcomingGlance();
   const newItem = useNewItem();
-  const show = (view: 'review' | 'calendar') => () => router.push({ pathname: '/upcoming', params: { view } });
+  const show = (view: 'review' | 'calendar') => () => router.navigate({ pathname: '/upcoming', params: { view } });
   return (
     <Section
       testID="home-upcoming"

@@ -124,7 +124,7 @@ export function ItemScreen(): ReactElement {
         <Button
           look="link"
           label={t('common.edit')}
-          onPress={() => router.push({ pathname: '/recurring-form', params: { id: item.id } })}
+          onPress={() => router.navigate({ pathname: '/recurring-form', params: { id: item.id } })}
         />
       }
     >

@@ -60,7 +60,7 @@ export function OccurrenceActions({ occurrence, onStep }: OccurrenceActionsProps
     closeOccurrence();
     go();
   };
-  const record = leaving(() => whenRoom(() => router.push({ pathname: '/entry-form', params: { ...key } })));
+  const record = (): void => whenRoom(leaving(() => router.navigate({ pathname: '/entry-form', params: { ...key } })));
   const skip = (skipped: boolean) => () => attempt((scope) => setSkipped(scope, key, skipped));
 
   return (
@@ -74,7 +74,7 @@ export function OccurrenceActions({ occurrence, onStep }: OccurrenceActionsProps
               <EntryLine
                 entry={entry}
                 withDate
-                onPress={leaving(() => router.push({ pathname: '/entry', params: { id: entry.id } }))}
+                onPress={leaving(() => router.navigate({ pathname: '/entry', params: { id: entry.id } }))}
               />
             </RowsCard>
             <Button

@@ -1,6 +1,6 @@
 import type { OccurrenceKey } from '@planner/core';
 import { usePathname } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Sheet } from '@/components/ui/Sheet';
 import { closeOccurrence, useChosenOccurrence, useOccurrence } from '@/hooks/upcoming';
 import { t } from '@/locales/i18n';
@@ -8,7 +8,7 @@ import { AdjustStep } from './AdjustStep';
 import { LinkStep } from './LinkStep';
 import { OccurrenceActions } from './OccurrenceActions';
 
-function OccurrenceSheet({ chosen }: { chosen: OccurrenceKey }): ReactElement | null {
+function OccurrenceSheet({ chosen, children }: { chosen: OccurrenceKey; children: ReactNode }): ReactElement | null {
   const occurrence = useOccurrence(chosen);
   const [step, setStep] = useState<'link' | 'adjust' | null>(null);
   // Unlinking a date that the schedule no longer has leaves nothing to show.
@@ -24,14 +24,20 @@ function OccurrenceSheet({ chosen }: { chosen: OccurrenceKey }): ReactElement | 
       {step === null && <OccurrenceActions occurrence={occurrence} onStep={setStep} />}
       {step === 'link' && <LinkStep occurrence={occurrence} onDone={onDone} />}
       {step === 'adjust' && <AdjustStep occurrence={occurrence} onDone={onDone} />}
+      {children}
     </Sheet>
   );
 }
 
-/** The one sheet that every occurrence's row opens. It goes beside the household's screens. */
-export function OccurrenceHost(): ReactElement | null {
+/** The one sheet that every occurrence's row opens. `children` are sheets that may have to open on top of it. */
+export function OccurrenceHost({ children }: { children: ReactNode }): ReactNode {
   const chosen = useChosenOccurrence((state) => state.chosen);
   const pathname = usePathname();
   useEffect(() => closeOccurrence, [pathname]);
-  return chosen && <OccurrenceSheet key={`${chosen.recurringId} ${chosen.occurrenceDate}`} chosen={chosen} />;
+  if (!chosen) return children;
+  return (
+    <OccurrenceSheet key={`${chosen.recurringId} ${chosen.occurrenceDate}`} chosen={chosen}>
+      {children}
+    </OccurrenceSheet>
+  );
 }

@@ -26,7 +26,7 @@ function LowestLine({ accountId }: { accountId?: Id }): ReactElement | null {
       testID="lowest"
       gap={2}
       style={{ padding: 12 }}
-      onPress={() => router.push({ pathname: '/recurring-projection', params: accountId ? { accountId } : {} })}
+      onPress={() => router.navigate({ pathname: '/recurring-projection', params: accountId ? { accountId } : {} })}
     >
       <Row>
         <Text variant="label" grow>

@@ -61,6 +61,13 @@ export async function tap(name: string | RegExp, role: 'button' | 'tab' | 'radio
   await settle();
 }
 
+/** Both taps land before the screen has drawn again. */
+export async function tapTwice(name: string | RegExp) {
+  const button = (await screen.findAllByRole('button', { name }, PATIENCE)).at(-1)!;
+  await act(async () => [1, 2].forEach(() => fireEvent.press(button)));
+  await settle();
+}
+
 export async function fill(values: Record<string, string>) {
   for (const [label, value] of Object.entries(values))
     fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), value);
