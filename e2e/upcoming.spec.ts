@@ -135,7 +135,7 @@ test('the projection states each lowest point, and Home mentions one below zero'
   await expect(app.text('Counts listed items and entries already made')).toBeVisible();
   const charts = app.id('projection');
   await expect(charts).toHaveText([
-    /Joint checking.*Below zero.*−\$300.00 on Feb 1/,
+    /Joint checking.*Below zero.*−\u2060\$300.00 on Feb 1/,
     /Savings.*Lowest: \$8,800.00 on Jan 20/,
   ]);
   await app.choose('This cycle');
