@@ -10,15 +10,12 @@ import { recurringRecord, TABLES, type RecordOf } from '../records/schemas';
 import { eachStoredChunk } from './export';
 import { CHUNK_ROWS, recordsOf, rowCounter, type PlanFile, type Progress } from './format';
 
-/** These hold few rows, or get them in order, so keeping them up is quicker than building them afterwards. */
-const CHEAP_INDEXES = /^transactions_(feed|received|retired|supersedes)$/;
-
 /** Runs inside one transaction. */
 export async function replacePlan(scope: Scope, file: PlanFile, onProgress?: Progress): Promise<void> {
   const { db } = scope;
   const locked = (await findHousehold(scope))?.lockEnabled ?? false;
-  // The other indexes and the sums are built once, after the rows.
-  const upkeep = (await schemaObjects(db, 'index', 'trigger')).filter(({ name }) => !CHEAP_INDEXES.test(name));
+  // Building an index or a sum once, after the rows, is faster than keeping it up row by row.
+  const upkeep = await schemaObjects(db, 'index', 'trigger');
   await dropAll(db, upkeep);
   await db.exec(TABLES.map((table) => `DELETE FROM ${table}`).join('; '));
 

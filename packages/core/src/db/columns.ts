@@ -41,10 +41,7 @@ export const recordJson = memoized((table: Table): string => {
 
 /** Those that may be null come last, so that most rows are short. */
 const storedFields = memoized((table: Table) =>
-  columnsOf(table)
-    .slice()
-    .sort((a, b) => Number(a.nullable) - Number(b.nullable))
-    .map(({ name }) => name),
+  [...columnsOf(table)].sort((a, b) => Number(a.nullable) - Number(b.nullable)).map(({ name }) => name),
 );
 
 export function columnNames(table: Table): string[] {
