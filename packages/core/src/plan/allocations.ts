@@ -13,7 +13,7 @@ import { cycleOn, type Cycle } from './cycles';
 import { figuresOn, emptyLine, type CategoryLine } from './figures';
 import { currentPayCycle } from './pay-cycle';
 import { incomeOf } from './report';
-import { plannedIn } from './sums';
+import { sumsIn } from './sums';
 
 /** A blank amount plans nothing. */
 export const planDraft = z.object({
@@ -64,10 +64,10 @@ export async function setPlannedAmounts(scope: Scope, day: Day, draft: PlanDraft
 
 export async function movePlanned(scope: Scope, day: Day, draft: MoveDraft): Promise<void> {
   const { fromCategoryId, toCategoryId, amount } = field.parsed(moveDraft, draft);
-  const planned = await plannedIn(scope, cycleOn(await currentPayCycle(scope), day));
-  const source = planned.get(fromCategoryId) ?? 0;
+  const sums = await sumsIn(scope, cycleOn(await currentPayCycle(scope), day));
+  const source = sums.get(fromCategoryId)?.planned ?? 0;
   if (amount > source) throw new Refusal('moveTooLarge', { at: 'amount', amount: source });
-  const target = (planned.get(toCategoryId) ?? 0) + amount;
+  const target = (sums.get(toCategoryId)?.planned ?? 0) + amount;
   if (target >= AMOUNT_CEILING) throw new Refusal('amountTooLarge', { at: 'amount' });
   await setPlannedAmounts(scope, day, {
     amounts: [

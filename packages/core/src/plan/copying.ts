@@ -9,7 +9,7 @@ import type { PlanDraft } from './allocations';
 import { allCategories, isPlannable } from './categories';
 import { cycleOn, type Cycle } from './cycles';
 import { currentPayCycle } from './pay-cycle';
-import { plannedIn } from './sums';
+import { sumsIn } from './sums';
 
 /** `asItWas` repeats each amount. `billsSwapped` takes the source cycle's bills out and puts this cycle's in. */
 export type CopyStyle = 'asItWas' | 'billsSwapped';
@@ -44,12 +44,13 @@ export async function copyOffer(scope: Scope, day: Day = scope.today): Promise<C
   if (!lastPlanned) return null;
 
   const source = cycleOn(payCycle, lastPlanned);
-  const planned = await plannedIn(scope, source);
+  const sumsThen = await sumsIn(scope, source);
   const [then, now] = [await billsIn(scope, source), await billsIn(scope, cycle)];
   const lines = categories.map((category): CopyLine => {
     const totalOf = (bills: Occurrence[]): Minor =>
       sumOf(bills, (bill) => (bill.item.categoryId === category.id ? bill.amount : 0));
-    const [asItWas, billsThen, billsNow] = [planned.get(category.id) ?? 0, totalOf(then), totalOf(now)];
+    const asItWas = sumsThen.get(category.id)?.planned ?? 0;
+    const [billsThen, billsNow] = [totalOf(then), totalOf(now)];
     return { category, asItWas, billsThen, billsNow, billsSwapped: Math.max(0, asItWas - billsThen) + billsNow };
   });
   return {

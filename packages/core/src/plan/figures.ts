@@ -8,7 +8,7 @@ import { isSpending, openOccurrences, type Occurrence } from '../recurring/occur
 import { allCategories, UNCATEGORIZED } from './categories';
 import { cycleAfter, cycleBefore, cycleOn, positionIn, type Cycle, type CyclePosition } from './cycles';
 import { currentPayCycle } from './pay-cycle';
-import { leftOver, plannedIn, spendingIn, type SpendingSum } from './sums';
+import { leftOver, NO_SUMS, sumsIn, type CategorySums } from './sums';
 
 /** The figures that are added up from records. The others follow from them. */
 const SUMMED = ['planned', 'spent', 'refunded', 'carried', 'billsDue'] as const;
@@ -82,10 +82,10 @@ function gauged({ planned, carried, spent, refunded, billsDue }: Sums): Gauged {
   };
 }
 
-function byPartner(sums: readonly SpendingSum[]): PartnerSpending[] {
-  return PARTNERS.map((partner) => ({
+function byPartner(sums: readonly CategorySums[]): PartnerSpending[] {
+  return PARTNERS.map((partner, at) => ({
     partner,
-    spent: sumOf(sums, (sum) => sum.spentBy[partner]),
+    spent: sumOf(sums, (sum) => sum.spentBy[at] ?? 0),
   })).filter(({ spent }) => spent > 0);
 }
 
@@ -108,25 +108,22 @@ export async function cycleFigures(scope: Scope, day: Day = scope.today): Promis
   const payCycle = await currentPayCycle(scope);
   const cycle = cycleOn(payCycle, day);
   const categories = await allCategories(scope);
-  const plannedBy = await plannedIn(scope, cycle);
   const carriedBy = await carriedInto(scope, payCycle, cycle, categories);
-  const spending = await spendingIn(scope, cycle);
+  const sumsBy = await sumsIn(scope, cycle);
   const open = await openOccurrences(scope, cycle);
-  const spendingBy = groupedBy(spending, (sum) => sum.categoryId ?? UNCATEGORIZED);
-  const billsBy = groupedBy(open.filter(isSpending), ({ item }) => item.categoryId ?? UNCATEGORIZED);
+  const billsBy = groupedBy(open.filter(isSpending), ({ item }) => item.categoryId);
 
   const lines = [...categories, null]
     .map((category): CategoryLine => {
-      const id = category?.id ?? UNCATEGORIZED;
-      const sums = spendingBy.get(id) ?? [];
-      const [planned, carried] = [plannedBy.get(id) ?? 0, carriedBy.get(id) ?? 0];
-      const [spent, refunded] = [sumOf(sums, (sum) => sum.spent), sumOf(sums, (sum) => sum.refunded)];
-
-      const billsDue = sumOf(billsBy.get(id) ?? [], (bill) => bill.amount);
+      const categoryId = category?.id ?? null;
+      const sums = sumsBy.get(categoryId) ?? NO_SUMS;
+      const { planned, spent, refunded } = sums;
+      const carried = category ? (carriedBy.get(category.id) ?? 0) : 0;
+      const billsDue = sumOf(billsBy.get(categoryId) ?? [], (bill) => bill.amount);
       return Object.assign(gauged({ planned, spent, refunded, carried, billsDue }), {
-        id,
+        id: categoryId ?? UNCATEGORIZED,
         category,
-        byPartner: byPartner(sums),
+        byPartner: byPartner([sums]),
       });
     })
     .filter((line) => SUMMED.some((name) => line[name] !== 0));
@@ -141,7 +138,7 @@ export async function cycleFigures(scope: Scope, day: Day = scope.today): Promis
     totals,
     perDay: position.daysLeft ? scaled(Math.max(0, totals.remaining), 1, position.daysLeft, 'down') : null,
     lines,
-    byPartner: byPartner(spending),
+    byPartner: byPartner([...sumsBy.values()]),
     open,
   };
 }

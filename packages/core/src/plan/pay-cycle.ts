@@ -9,7 +9,7 @@ import * as field from '../records/fields';
 import { cycleRule, type PayCycleRecord } from '../records/schemas';
 import { Refusal } from '../refusal';
 import { cycleOn, cycleRun, withRuleFrom, type Cycle } from './cycles';
-import { plannedIn } from './sums';
+import { sumsIn } from './sums';
 
 export const cycleChangeDraft = cycleRule.extend({ from: field.day });
 export type CycleChangeDraft = z.input<typeof cycleChangeDraft>;
@@ -56,7 +56,7 @@ export async function previewCycleChange(scope: Scope, draft: CycleChangeDraft):
     allTime ? earlierDay(scope.today, draft.from) : plusDays(draft.from, -1),
     PREVIEWED_CYCLES,
   )) {
-    cycles.push({ ...cycle, planned: sumOf([...(await plannedIn(scope, cycle)).values()], (amount) => amount) });
+    cycles.push({ ...cycle, planned: sumOf([...(await sumsIn(scope, cycle)).values()], ({ planned }) => planned) });
   }
   return { allTime, cycles };
 }

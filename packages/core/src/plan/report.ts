@@ -15,7 +15,7 @@ import { allCategories, UNCATEGORIZED } from './categories';
 import { cycleRun, type Cycle } from './cycles';
 import { figuresOn, emptyLine, type CategoryLine, type CycleFigures } from './figures';
 import { currentPayCycle } from './pay-cycle';
-import { plannedIn, spendingIn } from './sums';
+import { NO_SUMS, sumsIn } from './sums';
 
 export interface CycleIncome {
   /** Oldest first. */
@@ -97,8 +97,8 @@ export async function categoryReport(scope: Scope, id: Id, day?: Day): Promise<C
   const figures = await figuresOn(scope, day);
   const trend = [];
   for (const cycle of cycleRun(await currentPayCycle(scope), figures.cycle.start, TREND_CYCLES, 'back')) {
-    const spent = sumOf(await spendingIn(scope, cycle, categoryId), (sum) => sum.spent);
-    trend.push({ cycle, planned: (await plannedIn(scope, cycle)).get(id) ?? 0, spent });
+    const { planned, spent } = (await sumsIn(scope, cycle, categoryId)).get(categoryId) ?? NO_SUMS;
+    trend.push({ cycle, planned, spent });
   }
   return {
     figures,

@@ -6,16 +6,7 @@ import { handedRows } from '../db/handed-rows';
 import type { Scope } from '../db/scope';
 import type { Minor } from '../money/minor';
 import type { Id } from '../records/fields';
-import { PARTNERS, type Partner } from '../records/schemas';
-
-/** By category id. */
-export async function plannedIn({ db }: Scope, { start, end }: DaySpan): Promise<Map<Id, Minor>> {
-  const rows = await db.all<{ categoryId: Id; planned: Minor }>(sql`
-    SELECT categoryId, sum(plannedAmount) AS planned
-    FROM categories c CROSS JOIN allocations ON categoryId = c.id AND cycleStart BETWEEN ${start} AND ${end}
-    WHERE kind = 'expense' GROUP BY c.seq`);
-  return new Map(rows.map((row) => [row.categoryId, row.planned]));
-}
+import { PARTNERS } from '../records/schemas';
 
 const ACTIVE_ENTRIES = `transactions INDEXED BY transactions_category WHERE status = 'active'`;
 const NET_INFLOW = `CASE type WHEN 'income' THEN amount WHEN 'expense' THEN -amount ELSE 0 END`;
@@ -50,39 +41,53 @@ function rangesOf({ start, end }: DaySpan): Record<'months' | 'before' | 'after'
   };
 }
 
-export interface SpendingSum {
-  categoryId: Id | null;
+export interface CategorySums {
+  planned: Minor;
   spent: Minor;
   refunded: Minor;
-  spentBy: Record<Partner, Minor>;
+  /** In the order of `PARTNERS`. */
+  spentBy: Minor[];
 }
 
-const SPENT_BY_PARTNER = raw(
-  PARTNERS.map((partner) => `sum(amount) FILTER (WHERE partner = '${partner}' AND type = 'expense')`).join(', '),
-);
+export const NO_SUMS: CategorySums = { planned: 0, spent: 0, refunded: 0, spentBy: [] };
 
-/** Every category, and no category, unless `onlyCategoryId` names one. Each is one range of an index, so nothing is sorted. */
-export async function spendingIn(
+const SPENT_BY_PARTNER = PARTNERS.map(
+  (partner) => `sum(amount) FILTER (WHERE partner = '${partner}' AND type = 'expense')`,
+).join(', ');
+
+/**
+ * By category id, with null for entries that have none, or only for `onlyCategoryId`.
+ * Each category is one range of an index, so nothing is sorted.
+ */
+export async function sumsIn(
   { db }: Scope,
   { start, end }: DaySpan,
   onlyCategoryId?: Id | null,
-): Promise<SpendingSum[]> {
+): Promise<Map<Id | null, CategorySums>> {
   const sums = await db.value<string>(sql`
     SELECT json_group_array(json((
-      SELECT json_array(chosen, sum(amount) FILTER (WHERE type = 'income' AND kind = 'expense'), ${SPENT_BY_PARTNER})
+      SELECT json_array(
+        chosen,
+        (SELECT sum(plannedAmount) FROM allocations
+          WHERE kind = 'expense' AND categoryId = chosen AND cycleStart BETWEEN ${start} AND ${end}),
+        sum(amount) FILTER (WHERE type = 'income' AND kind = 'expense'),
+        ${raw(SPENT_BY_PARTNER)})
       FROM ${raw(ACTIVE_ENTRIES)} AND categoryId IS chosen AND date BETWEEN ${start} AND ${end})))
     FROM (SELECT id AS chosen, kind FROM categories UNION ALL SELECT NULL, NULL)
     ${onlyCategoryId === undefined ? empty : sql`WHERE chosen IS ${onlyCategoryId}`}`);
-  return (JSON.parse(sums) as [Id | null, ...(Minor | null)[]][]).map(([categoryId, refunded, ...spent]) => ({
-    categoryId,
-    spent: sumOf(spent, (amount) => amount ?? 0),
-    refunded: refunded ?? 0,
-    spentBy: Object.fromEntries(PARTNERS.map((partner, at) => [partner, spent[at] ?? 0])) as SpendingSum['spentBy'],
-  }));
+  return new Map(
+    (JSON.parse(sums) as [Id | null, ...(Minor | null)[]][]).map(([categoryId, planned, refunded, ...byPartner]) => {
+      const spentBy = byPartner.map((amount) => amount ?? 0);
+      const spent = sumOf(spentBy, (amount) => amount);
+      return [categoryId, { planned: planned ?? 0, spent, refunded: refunded ?? 0, spentBy }];
+    }),
+  );
 }
 
+/** The first comparison spares an empty range its search of the index. */
 function sumWithin(amount: string, rows: string, by: string, range: string): string {
-  return `(SELECT coalesce(sum(${amount}), 0) FROM ${rows} AND ${by} BETWEEN span.${range}First AND span.${range}Last)`;
+  const [first, last] = [`span.${range}First`, `span.${range}Last`];
+  return `iif(${first} > ${last}, 0, (SELECT coalesce(sum(${amount}), 0) FROM ${rows} AND ${by} BETWEEN ${first} AND ${last}))`;
 }
 
 const SPAN_COLUMNS = ['id', 'monthsFirst', 'monthsLast', 'beforeFirst', 'beforeLast', 'afterFirst', 'afterLast'];
