@@ -8,17 +8,19 @@ import { shortfallInk } from '@/components/shared/amounts';
 import { CategoryDisc, categoryName } from '@/components/shared/CategoryDisc';
 import { Badge } from '@/components/ui/Badge';
 import { Card, RowsCard, Section } from '@/components/ui/Card';
+import { Skeleton } from '@/components/ui/Notice';
 import { Column, Row } from '@/components/ui/Stacks';
 import { Figure, Text } from '@/components/ui/Text';
 import { Touch } from '@/components/ui/Touch';
 import { GUTTER } from '@/constants/theme';
 import { useHousehold } from '@/hooks/household';
+import { useCurrentFigures } from '@/hooks/plan';
 import { spanText } from '@/locales/dates';
 import { t } from '@/locales/i18n';
 
 const CLOSEST_SHOWN = 3;
 
-export function CycleHero({ figures }: { figures: CycleFigures }): ReactElement {
+function CycleHero({ figures }: { figures: CycleFigures }): ReactElement {
   const { money, today } = useHousehold();
   const { cycle, daysLeft, totals, perDay } = figures;
   const notes = [
@@ -76,7 +78,7 @@ function ClosestLine({ line, figures }: { line: CategoryLine; figures: CycleFigu
   );
 }
 
-export function ClosestCategories({ figures }: { figures: CycleFigures }): ReactElement | null {
+function ClosestCategories({ figures }: { figures: CycleFigures }): ReactElement | null {
   const lines = closestToLimit(figures.lines, CLOSEST_SHOWN);
   if (lines.length === 0) return null;
   return (
@@ -87,5 +89,16 @@ export function ClosestCategories({ figures }: { figures: CycleFigures }): React
         ))}
       </RowsCard>
     </Section>
+  );
+}
+
+export function HomeCycle(): ReactElement {
+  const figures = useCurrentFigures();
+  if (!figures) return <Skeleton heights={[150]} />;
+  return (
+    <>
+      <CycleHero figures={figures} />
+      <ClosestCategories figures={figures} />
+    </>
   );
 }

@@ -10,14 +10,18 @@ import { Screen } from '@/components/ui/Screen';
 import { HomeUpcoming } from '@/components/upcoming/HomeUpcoming';
 import { useAccountsOverview } from '@/hooks/accounts';
 import { useHousehold } from '@/hooks/household';
-import { useCurrentFigures } from '@/hooks/plan';
 import { t } from '@/locales/i18n';
-import { ClosestCategories, CycleHero } from './HomeCycle';
+import { HomeCycle } from './HomeCycle';
 
+function HomeNetWorth(): ReactElement {
+  const overview = useAccountsOverview();
+  if (!overview) return <Skeleton heights={[110]} />;
+  return <NetWorthTile overview={overview} onPress={() => router.navigate('/accounts')} />;
+}
+
+/** Each section asks its own question, so they are answered from the top down. One asked here would be answered last. */
 export function HomeScreen(): ReactElement {
   const { household, accounts } = useHousehold();
-  const figures = useCurrentFigures();
-  const overview = useAccountsOverview();
   const addEntry = useAddEntry();
   const hasAccounts = accounts.length > 0;
   const actions = (
@@ -38,15 +42,8 @@ export function HomeScreen(): ReactElement {
       add={hasAccounts ? { label: t('activity.add'), onPress: addEntry } : undefined}
     >
       {!hasAccounts && <NoAccounts />}
-      {figures ? <CycleHero figures={figures} /> : <Skeleton heights={[150]} />}
-      {figures && <ClosestCategories figures={figures} />}
-      {hasAccounts &&
-        (overview ? (
-          <NetWorthTile overview={overview} onPress={() => router.navigate('/accounts')} />
-        ) : (
-          <Skeleton heights={[110]} />
-        ))}
-
+      <HomeCycle />
+      {hasAccounts && <HomeNetWorth />}
       <HomeUpcoming />
       <HomeGoals />
     </Screen>

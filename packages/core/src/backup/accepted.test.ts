@@ -59,6 +59,12 @@ test.each(IDS)('%j can be the id of one record in every table', async (id) => {
   expect((await app.read(core.upcomingGlance)).overdueCount).toBe(0);
 });
 
+test('a category whose id is the one that stands for no category is counted once', async () => {
+  const app = await imported(releasedExport().replaceAll('"food"', JSON.stringify(core.UNCATEGORIZED)));
+  const usual = await imported(releasedExport());
+  expect((await app.read(core.cycleFigures)).totals).toEqual((await usual.read(core.cycleFigures)).totals);
+});
+
 test('records may be listed before those they refer to', async () => {
   const app = await imported(exportWith({ transactions: plain.transactions.toReversed() }));
   const story = await app.read(core.entryStory, 'mistyped');

@@ -46,6 +46,20 @@ describe('recording', () => {
     expect(await found()).toMatchObject({ state: 'upcoming', entry: null });
   });
 
+  test('leaves the right ones open, in whatever order they are recorded and wherever they are moved', async () => {
+    const { app, add, id, adjust, key } = await openRent();
+    const openIn = async (date: string) =>
+      (await app.read(core.cycleFigures, day(date))).open.map(({ nominal }) => nominal);
+    await adjust('2026-08-16');
+    for (const date of ['2026-08-15', '2026-04-15', '2026-06-15'])
+      await add.entry(1000_00, {}, occurrenceKey(id, date));
+    const { next } = await app.read(core.upcomingGlance);
+    expect(next.map(({ due }) => due)).toEqual(['2026-05-15', '2026-07-15', '2026-08-16', '2026-09-15', '2026-10-15']);
+    expect(await openIn('2026-08-16')).toEqual(['2026-03-15']);
+    await add.entry(1000_00, {}, key);
+    expect(await openIn('2026-08-16')).toEqual([]);
+  });
+
   test('a date off the schedule is refused', async () => {
     const { add, id, refused } = await openRent();
     for (const date of ['2026-03-16', '2026-02-15'])

@@ -96,7 +96,7 @@ interface Search {
   item: RecurringRecord;
   /** Where due dates are wanted. */
   due: DaySpan;
-  /** The nominal dates that can be due there. */
+  /** The nominal dates that can be due there, in order. */
   nominals: Day[];
   /** Where to look for recorded ones. */
   reach: DaySpan;
@@ -110,19 +110,31 @@ function searchFor(item: RecurringRecord, due: DaySpan): Search {
     )
     .map(({ date }) => date);
   const reach = { start: movedIn.reduce(earlierDay, near.start), end: movedIn.reduce(laterDay, near.end) };
-  return { item, due, reach, nominals: [...nominalDates(item, near), ...new Set(movedIn)] };
+  const nominals = nominalDates(item, near);
+  return { item, due, reach, nominals: movedIn.length ? [...nominals, ...new Set(movedIn)].sort() : nominals };
 }
 
-/** For each search, the nominal dates that an active transaction records. */
-async function recordedDates({ db }: Scope, searches: readonly Search[]): Promise<Set<Day>[]> {
+/** For each search, the nominal dates that an active transaction records, in order. */
+async function recordedDates({ db }: Scope, searches: readonly Search[]): Promise<Day[][]> {
   if (searches.length === 0) return [];
   const ranges = JSON.stringify(searches.map(({ item, reach }) => [item.id, reach.start, reach.end]));
   const lines = await db.value<string>(sql`
     SELECT group_concat(coalesce((
-      SELECT group_concat(occurrenceDate) FROM transactions
-      WHERE status = 'active' AND recurringId = value ->> 0 AND occurrenceDate BETWEEN value ->> 1 AND value ->> 2
+      SELECT group_concat(occurrenceDate) FROM (
+        SELECT occurrenceDate FROM transactions
+        WHERE status = 'active' AND recurringId = value ->> 0 AND occurrenceDate BETWEEN value ->> 1 AND value ->> 2
+        ORDER BY occurrenceDate)
     ), ''), ';') FROM json_each(${ranges})`);
-  return lines.split(';').map((line) => new Set((line ? line.split(',') : []) as Day[]));
+  return lines.split(';').map((line) => (line ? line.split(',') : []) as Day[]);
+}
+
+/** Both lists are in order, so one walk through them does, which is quicker than a set of years of dates. */
+function unrecorded(nominals: readonly Day[], recorded: readonly Day[]): Day[] {
+  let next = 0;
+  return nominals.filter((nominal) => {
+    while ((recorded[next] ?? nominal) < nominal) next++;
+    return recorded[next] !== nominal;
+  });
 }
 
 /** Grouping by day first leaves only the distinct days to sort. */
@@ -143,9 +155,9 @@ export async function occurrencesIn(
   const recorded = await recordedDates(scope, searches);
   const found = searches.flatMap(({ item, nominals }, position) => {
     // A recorded date stays in view after the schedule has changed around it.
-    const dates = new Set([...nominals, ...(recorded[position] ?? [])]);
-    return [...dates].map((nominal) =>
-      occurrenceOf(item, nominal, recorded[position]?.has(nominal) ?? false, scope.today),
+    const done = new Set(recorded[position]);
+    return [...new Set([...nominals, ...done])].map((nominal) =>
+      occurrenceOf(item, nominal, done.has(nominal), scope.today),
     );
   });
   return inDueOrder(found.filter((occurrence) => spanHolds(due, occurrence.due)));
@@ -160,8 +172,7 @@ export async function openOccurrences(scope: Scope, span: Partial<DaySpan> = {})
     .filter(({ nominals }) => nominals.length > 0);
   const recorded = await recordedDates(scope, searches);
   const found = searches.flatMap(({ item, due, nominals }, position) =>
-    nominals
-      .filter((nominal) => !recorded[position]?.has(nominal))
+    unrecorded(nominals, recorded[position] ?? [])
       .map((nominal) => occurrenceOf(item, nominal, false, scope.today))
       .filter((occurrence) => isOpen(occurrence) && spanHolds(due, occurrence.due)),
   );

@@ -37,10 +37,11 @@ export function timesPerYear(frequency: Frequency): number {
 }
 
 /** Counted from the start, never from the date before, so that a short month does not pull later dates in. */
-function nthNominal({ frequency, startDate, endOfMonth }: Schedule, n: number): Day {
+function nthNominalOf({ frequency, startDate, endOfMonth }: Schedule): (n: number) => Day {
   const { size, unit } = STEPS[frequency];
-  if (unit === 'days') return plusDays(startDate, n * size);
-  return dayInMonth(monthNumber(startDate) + n * size, endOfMonth ? 31 : dayOfMonth(startDate));
+  if (unit === 'days') return (n) => plusDays(startDate, n * size);
+  const [month, date] = [monthNumber(startDate), endOfMonth ? 31 : dayOfMonth(startDate)];
+  return (n) => dayInMonth(month + n * size, date);
 }
 
 function stepsTo({ frequency, startDate }: Schedule, day: Day): number {
@@ -50,13 +51,14 @@ function stepsTo({ frequency, startDate }: Schedule, day: Day): number {
 
 export function nominalDates(schedule: Schedule, span: DaySpan, most = Infinity): Day[] {
   const end = earlierDay(span.end, schedule.endDate ?? span.end);
+  const nthNominal = nthNominalOf(schedule);
   const dates: Day[] = [];
   for (
     let n = Math.max(0, stepsTo(schedule, span.start)), last = stepsTo(schedule, end);
     n <= last && dates.length < most;
     n++
   ) {
-    const date = nthNominal(schedule, n);
+    const date = nthNominal(n);
     if (date >= span.start && date <= end) dates.push(date);
   }
   return dates;
