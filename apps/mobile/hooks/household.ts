@@ -26,7 +26,7 @@ interface Directory {
   today: Day;
   household: HouseholdRecord | null;
   /** Archived ones included, in both lists. */
-  accounts: AccountRecord[];
+  accounts: readonly AccountRecord[];
   categories: readonly CategoryRecord[];
 }
 

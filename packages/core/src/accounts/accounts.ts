@@ -25,8 +25,12 @@ export function storedOpening({ kind, openingBalance }: Pick<AccountRecord, 'kin
   return isDebtKind(kind) ? 0 - Math.abs(openingBalance) : openingBalance;
 }
 
-export function liveAccounts({ db }: Scope): Promise<AccountRecord[]> {
+function storedAccounts({ db }: Scope): Promise<AccountRecord[]> {
   return selectRecords(db, 'accounts', sql`WHERE deletedAt IS NULL ORDER BY seq`);
+}
+
+export function liveAccounts(scope: Scope): Promise<readonly AccountRecord[]> {
+  return scope.shared(storedAccounts);
 }
 
 export async function saveAccount(scope: Scope, draft: AccountDraft, id?: Id): Promise<Id> {

@@ -1,12 +1,12 @@
-import sql, { empty, type Sql } from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import { sumOf } from '../collections';
 import { LAST_DAY, type Day } from '../dates/day';
 import type { Scope } from '../db/scope';
-import { selectRecords } from '../db/store';
+import { findRecord } from '../db/store';
 import type { Minor } from '../money/minor';
 import type { Id } from '../records/fields';
 import { ACCOUNT_KINDS, type AccountRecord, type EntryRecord } from '../records/schemas';
-import { isDebtKind, type AccountKind } from './accounts';
+import { isDebtKind, liveAccounts, type AccountKind } from './accounts';
 
 export interface BalancedAccount extends AccountRecord {
   /** Signed: debt is negative. */
@@ -22,34 +22,34 @@ export interface AccountsOverview {
   groups: { kind: AccountKind; total: Minor; accounts: BalancedAccount[] }[];
 }
 
-/** Balances of the live accounts that `narrowed` leaves, from entries dated up to `through`. */
-export async function balancedAccounts(
+/** The accounts with their balances, from entries dated up to `through`. */
+export async function withBalances(
   { db }: Scope,
-  narrowed: Sql = empty,
+  accounts: readonly AccountRecord[],
   through: Day = LAST_DAY,
 ): Promise<BalancedAccount[]> {
   // One index range for each side and type leaves SQLite nothing to test row by row.
   const total = (side: Sql): Sql => sql`(
     SELECT coalesce(sum(amount), 0) FROM transactions
     WHERE status = 'active' AND ${side} AND date BETWEEN a.openingDate AND ${through})`;
-  const chosen = sql`WHERE deletedAt IS NULL ${narrowed} ORDER BY seq`;
-  const accounts = await selectRecords(db, 'accounts', chosen);
   const balances = await db.all<{ balance: Minor }>(sql`
     SELECT openingBalance
       + ${total(sql`accountId = a.id AND type = 'income'`)}
       - ${total(sql`accountId = a.id AND type = 'expense'`)}
       - ${total(sql`accountId = a.id AND type = 'transfer'`)}
       + ${total(sql`toAccountId = a.id AND type = 'transfer'`)} AS balance
-    FROM accounts a ${chosen}`);
+    FROM json_each(${JSON.stringify(accounts.map(({ id }) => id))}) chosen CROSS JOIN accounts a ON a.id = chosen.value
+    ORDER BY chosen.key`);
   return accounts.map((account, position) => ({ ...account, balance: balances[position]?.balance ?? 0 }));
 }
 
 export async function findBalancedAccount(scope: Scope, id: Id): Promise<BalancedAccount | null> {
-  return (await balancedAccounts(scope, sql`AND id = ${id}`))[0] ?? null;
+  const account = await findRecord(scope.db, 'accounts', id);
+  return (await withBalances(scope, account ? [account] : []))[0] ?? null;
 }
 
 export async function accountsOverview(scope: Scope): Promise<AccountsOverview> {
-  const accounts = await balancedAccounts(scope);
+  const accounts = await withBalances(scope, await liveAccounts(scope));
   const totalOf = (some: BalancedAccount[]): Minor => sumOf(some, (account) => account.balance);
   const netWorth = totalOf(accounts);
   // A card or loan paid past zero is an asset.

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
-import { balancedAccounts, countsInBalance, signedEffect, type Movement } from '../accounts/balances';
+import { liveAccounts } from '../accounts/accounts';
+import { countsInBalance, signedEffect, withBalances, type Movement } from '../accounts/balances';
 import { daysFrom, daysOf, plusDays, type Day } from '../dates/day';
 import type { Scope } from '../db/scope';
 import type { Minor } from '../money/minor';
@@ -26,7 +27,8 @@ export interface AccountProjection {
 async function project(scope: Scope, end: Day): Promise<AccountProjection[]> {
   const { db, today } = scope;
   const days = daysOf({ start: today, end });
-  const accounts = await balancedAccounts(scope, sql`AND kind IN ('checking', 'savings')`, today);
+  const cash = (await liveAccounts(scope)).filter(({ kind }) => kind === 'checking' || kind === 'savings');
+  const accounts = await withBalances(scope, cash, today);
   const ledgers = new Map(accounts.map((account) => [account.id, { account, changes: days.map(() => 0) }]));
   const post = (movement: Movement, date: Day, isEntry: boolean): void => {
     for (const id of new Set([movement.accountId, movement.toAccountId ?? movement.accountId])) {
