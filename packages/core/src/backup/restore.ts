@@ -10,20 +10,12 @@ import { recurringRecord, TABLES, type RecordOf } from '../records/schemas';
 import { eachStoredChunk } from './export';
 import { CHUNK_ROWS, recordsOf, rowCounter, type PlanFile, type Progress } from './format';
 
-/** These hold few entries, so keeping them up costs less than the pass over every entry that would build them. */
-const SPARSE_INDEXES = [
-  'transactions_received',
-  'transactions_retired',
-  'transactions_supersedes',
-  'transactions_occurrence',
-];
-
 /** Runs inside one transaction. */
 export async function replacePlan(scope: Scope, file: PlanFile, onProgress?: Progress): Promise<void> {
   const { db } = scope;
   const locked = (await findHousehold(scope))?.lockEnabled ?? false;
   // Building an index or a sum once, after the rows, is faster than keeping it up row by row.
-  const upkeep = (await schemaObjects(db, 'index', 'trigger')).filter(({ name }) => !SPARSE_INDEXES.includes(name));
+  const upkeep = await schemaObjects(db, 'index', 'trigger');
   await dropAll(db, upkeep);
   await db.exec(TABLES.map((table) => `DELETE FROM ${table}`).join('; '));
 
